@@ -1,0 +1,122 @@
+import { and, desc, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { isNotDeleted, type Page } from '@/db/records';
+import { type Customer, customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
+import { invoices, payments } from '@/db/schema/invoice-tables';
+import { type Job, type JobEvent, jobEvents, type JobLine, jobLines, jobs } from '@/db/schema/job-tables';
+import { RecordNotFoundError } from '@/domain/errors';
+import { getJobStatus, type JobStatus } from '@/domain/job';
+import { sumCents } from '@/domain/money';
+import { calculateTotals, type Totals } from '@/domain/pricing';
+import { groupByKey } from '@/utils/collections';
+
+export interface JobSummary extends Job {
+  customer: Customer;
+  vehicle: Vehicle;
+  status: JobStatus;
+  events: JobEvent[];
+  lines: JobLine[];
+  totals: Totals;
+  /** Null until the job is invoiced. */
+  invoiceId: string | null;
+  paidCents: number;
+  balanceCents: number;
+}
+
+interface JobSelection {
+  condition: SQL | undefined;
+  order?: SQL;
+  page?: Page;
+}
+
+/** Loads the selected jobs in four statements, whatever their number. */
+export async function listJobSummaries(
+  { orm }: Database,
+  { condition, order, page }: JobSelection,
+): Promise<JobSummary[]> {
+  const jobQuery = orm
+    .select({ job: jobs, customer: customers, vehicle: vehicles, invoiceId: invoices.id })
+    .from(jobs)
+    .innerJoin(customers, eq(customers.id, jobs.customerId))
+    .innerJoin(vehicles, eq(vehicles.id, jobs.vehicleId))
+    .leftJoin(invoices, eq(invoices.jobId, jobs.id))
+    .where(condition)
+    .orderBy(order ?? jobs.startAt, jobs.id);
+  const rows = await (page ? jobQuery.limit(page.limit).offset(page.offset) : jobQuery);
+  const jobIds = rows.map((row) => row.job.id);
+  const invoiceIds = rows.flatMap((row) => row.invoiceId ?? []);
+
+  const eventRows = await orm
+    .select()
+    .from(jobEvents)
+    .where(and(inArray(jobEvents.jobId, jobIds), isNotDeleted(jobEvents)));
+  const lineRows = await orm
+    .select()
+    .from(jobLines)
+    .where(and(inArray(jobLines.jobId, jobIds), isNotDeleted(jobLines)))
+    .orderBy(jobLines.position, jobLines.id);
+  const paymentRows = await orm
+    .select({ invoiceId: payments.invoiceId, cents: payments.cents })
+    .from(payments)
+    .where(and(inArray(payments.invoiceId, invoiceIds), isNotDeleted(payments)));
+
+  const eventsByJobId = groupByKey(eventRows, (event) => event.jobId);
+  const linesByJobId = groupByKey(lineRows, (line) => line.jobId);
+  const paymentsByInvoiceId = groupByKey(paymentRows, (payment): string | null => payment.invoiceId);
+
+  return rows.map(({ job, customer, vehicle, invoiceId }) => {
+    const events = eventsByJobId.get(job.id) ?? [];
+    const lines = linesByJobId.get(job.id) ?? [];
+    const totals = calculateTotals(lines, job.taxRateMilliPercent);
+    const paidCents = sumCents(paymentsByInvoiceId.get(invoiceId) ?? []);
+    const balanceCents = totals.totalCents - paidCents;
+
+    return {
+      ...job,
+      customer,
+      vehicle,
+      status: getJobStatus(events),
+      events,
+      lines,
+      totals,
+      invoiceId,
+      paidCents,
+      balanceCents,
+    };
+  });
+}
+
+export async function getJobSummary(database: Database, jobId: string): Promise<JobSummary> {
+  const [job] = await listJobSummaries(database, { condition: eq(jobs.id, jobId) });
+  if (!job) throw new RecordNotFoundError('jobs', jobId);
+
+  return job;
+}
+
+/** Returns the jobs, cancelled ones included, that start at or after `fromTime` and before `toTime`. */
+export function listJobsStartingBetween(
+  database: Database,
+  fromTime: number,
+  toTime: number,
+): Promise<JobSummary[]> {
+  return listJobSummaries(database, {
+    condition: and(gte(jobs.startAt, fromTime), lt(jobs.startAt, toTime), isNotDeleted(jobs)),
+  });
+}
+
+/** Returns the jobs of a customer or a vehicle, newest first. */
+export function listJobHistory(
+  database: Database,
+  owner: { customerId: string } | { vehicleId: string },
+  page: Page,
+): Promise<JobSummary[]> {
+  const ownerCondition =
+    'vehicleId' in owner ? eq(jobs.vehicleId, owner.vehicleId) : eq(jobs.customerId, owner.customerId);
+
+  return listJobSummaries(database, {
+    condition: and(ownerCondition, isNotDeleted(jobs)),
+    order: desc(jobs.startAt),
+    page,
+  });
+}

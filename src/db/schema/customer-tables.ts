@@ -1,0 +1,49 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { VEHICLE_SIZES } from '@/domain/vehicle';
+
+import { syncedColumns } from './columns';
+
+export const customers = sqliteTable(
+  'customers',
+  {
+    ...syncedColumns,
+    name: text().notNull(),
+    phone: text().notNull(),
+    email: text().notNull(),
+    address: text().notNull(),
+    notes: text().notNull(),
+    returnIntervalDays: integer(),
+    /** `YYYY-MM-DD`, from a customer import. */
+    importedLastVisitOn: text(),
+    /** Starts with the normalized name, so it is also the sort key. */
+    searchText: text().notNull(),
+    archivedAt: integer(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('customers_search_text').on(table.searchText)],
+);
+
+export const vehicles = sqliteTable(
+  'vehicles',
+  {
+    ...syncedColumns,
+    customerId: text()
+      .notNull()
+      .references(() => customers.id),
+    year: integer(),
+    make: text().notNull(),
+    model: text().notNull(),
+    color: text().notNull(),
+    plate: text().notNull(),
+    vin: text().notNull(),
+    size: text({ enum: VEHICLE_SIZES }).notNull(),
+    searchText: text().notNull(),
+    archivedAt: integer(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('vehicles_customer').on(table.customerId)],
+);
+
+export type Customer = typeof customers.$inferSelect;
+export type Vehicle = typeof vehicles.$inferSelect;

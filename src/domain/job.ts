@@ -1,0 +1,7 @@
+/** In ascending precedence: a job has the last of these statuses for which it has an event. */
+export const JOB_STATUSES = ['scheduled', 'enRoute', 'inProgress', 'cancelled', 'completed'] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export function getJobStatus(events: readonly { status: JobStatus }[]): JobStatus {
+  return JOB_STATUSES.findLast((status) => events.some((event) => event.status === status)) ?? 'scheduled';
+}

@@ -1,0 +1,15 @@
+/** Settles as `promise` does, or rejects after `timeoutMs`. For native calls that can hang. */
+export function awaitWithTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+  operationName: string,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
