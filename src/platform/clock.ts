@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns the current time in UTC milliseconds. */
+  getNow(): number;
+}

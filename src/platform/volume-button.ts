@@ -1,0 +1,4 @@
+export interface VolumeButton {
+  /** Calls `onPress` for each press of a volume button. Returns the unsubscribe function. */
+  subscribeToPresses(onPress: () => Promise<void>): () => void;
+}
