@@ -1,0 +1,14 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** Returns the height of the home bar, or 0 on a tab screen, where the tab bar covers it. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+
+  return useIsTabScreen() ? 0 : insets.bottom;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from './flex';
+import { Text } from './text';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  isEmphasized?: boolean;
+}
+
+/** A label with its value at the end of the line, such as a price or an odometer reading. */
+export function ValueRow({ label, value, isEmphasized = false }: ValueRowProps): ReactElement {
+  const weight = isEmphasized ? 'semibold' : 'regular';
+
+  return (
+    <Row accessible accessibilityLabel={`${label}, ${value}`} align="flex-start" gap="lg">
+      <Text weight={weight} style={styles.label}>
+        {label}
+      </Text>
+      <Text weight={weight} align="right" style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 }, value: { maxWidth: '60%' } });

@@ -1,0 +1,42 @@
+import { UserFacingError } from '@/domain/errors';
+import type { TextMessage } from '@/platform/messaging';
+import { type SendResult, sendText } from '@/services/messaging/send-message';
+
+import { type ServiceMutation, useServiceMutation } from './use-service-mutation';
+
+export function useOpenMap(): ServiceMutation<string> {
+  return useServiceMutation(({ platform }, address: string) => platform.linking.openMap(address), {
+    errorMessage: 'Couldn’t open a maps app.',
+    isReadOnly: true,
+  });
+}
+
+export function useCallPhone(): ServiceMutation<string> {
+  return useServiceMutation(
+    ({ platform }, phone: string) => {
+      // An extension follows a pause, so that its digits are not dialed as part of the number.
+      const dialString = phone.replace(/ext\.?|x|#/i, ',').replace(/[^\d+,]/g, '');
+      return platform.linking.openUrl(`tel:${dialString}`);
+    },
+    { errorMessage: 'This device can’t make calls.', isReadOnly: true },
+  );
+}
+
+/** Opens an empty text to a phone number. */
+export function useOpenTextComposer(): ServiceMutation<string> {
+  return useServiceMutation(
+    async ({ platform }, phone: string) => {
+      const result = await platform.messaging.composeText({ phone, body: '' });
+      if (result === 'unavailable')
+        throw new UserFacingError('composeText returned unavailable', 'This device can’t send texts.');
+    },
+    { errorMessage: 'Couldn’t open your messages app.', isReadOnly: true },
+  );
+}
+
+export function useSendText(): ServiceMutation<TextMessage, SendResult> {
+  return useServiceMutation(({ platform }, message: TextMessage) => sendText(platform, message), {
+    errorMessage: 'Couldn’t open your messages app.',
+    isReadOnly: true,
+  });
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './use-services';
+
+const MINUTE_MS = 60_000;
+
+/** Returns the current time, updated at the start of each minute and on returning to the foreground. */
+export function useNow(): number {
+  const { clock, lifecycle } = useServices().platform;
+  const [now, setNow] = useState(() => clock.getNow());
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+
+    function scheduleUpdate(): void {
+      timer = setTimeout(updateNow, MINUTE_MS - (clock.getNow() % MINUTE_MS));
+    }
+
+    function updateNow(): void {
+      clearTimeout(timer);
+      setNow(clock.getNow());
+      scheduleUpdate();
+    }
+
+    scheduleUpdate();
+    const unsubscribe = lifecycle.subscribeToForeground(updateNow);
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, lifecycle]);
+
+  return now;
+}
