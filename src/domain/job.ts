@@ -5,3 +5,16 @@ export type JobStatus = (typeof JOB_STATUSES)[number];
 export function getJobStatus(events: readonly { status: JobStatus }[]): JobStatus {
   return JOB_STATUSES.findLast((status) => events.some((event) => event.status === status)) ?? 'scheduled';
 }
+
+/** Returns true for a job on which work has not begun and that is not cancelled. */
+export function isJobUpcoming(status: JobStatus): boolean {
+  return status === 'scheduled' || status === 'enRoute';
+}
+
+export function isJobOpen(status: JobStatus): boolean {
+  return status !== 'completed' && status !== 'cancelled';
+}
+
+export function canRescheduleJob(status: JobStatus): boolean {
+  return isJobUpcoming(status);
+}

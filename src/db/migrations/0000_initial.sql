@@ -187,6 +187,10 @@ CREATE INDEX `jobs_start` ON `jobs` (`start_at`);--> statement-breakpoint
 CREATE INDEX `jobs_customer` ON `jobs` (`customer_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `jobs_vehicle` ON `jobs` (`vehicle_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `jobs_quote` ON `jobs` (`quote_id`);--> statement-breakpoint
+CREATE TABLE `jobs_in_progress` (
+	`job_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `quote_lines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,

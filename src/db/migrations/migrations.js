@@ -1,13 +1,15 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_evidence_triggers.sql';
+import m0002 from './0002_jobs_in_progress_triggers.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001
+m0001,
+m0002
     }
   }
   
-// SQL checksum: c119da131299a044
+// SQL checksum: 35cda7952bbbfa0f

@@ -1,12 +1,22 @@
-import { and, desc, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { isNotDeleted, type Page } from '@/db/records';
 import { type Customer, customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
+import { reportSnapshots } from '@/db/schema/evidence-tables';
 import { invoices, payments } from '@/db/schema/invoice-tables';
-import { type Job, type JobEvent, jobEvents, type JobLine, jobLines, jobs } from '@/db/schema/job-tables';
+import {
+  type Job,
+  type JobEvent,
+  jobEvents,
+  type JobLine,
+  jobLines,
+  jobs,
+  jobsInProgress,
+} from '@/db/schema/job-tables';
 import { RecordNotFoundError } from '@/domain/errors';
 import { getJobStatus, type JobStatus } from '@/domain/job';
+import { MAX_JOB_DURATION_MS, type TimeRange } from '@/domain/job-time';
 import { sumCents } from '@/domain/money';
 import { calculateTotals, type Totals } from '@/domain/pricing';
 import { groupByKey } from '@/utils/collections';
@@ -29,6 +39,16 @@ interface JobSelection {
   order?: SQL;
   page?: Page;
 }
+
+/** Matches jobs that are not deleted, and deleted ones that received a signature or payment on another device. */
+export const IS_JOB_VISIBLE: SQL = sql`(
+  ${isNotDeleted(jobs)}
+  or exists (select 1 from ${reportSnapshots} where ${eq(reportSnapshots.jobId, jobs.id)})
+  or exists (
+    select 1 from ${invoices} join ${payments} on ${eq(payments.invoiceId, invoices.id)}
+    where ${eq(invoices.jobId, jobs.id)} and ${isNotDeleted(payments)}
+  )
+)`;
 
 /** Loads the selected jobs in four statements, whatever their number. */
 export async function listJobSummaries(
@@ -101,7 +121,28 @@ export function listJobsStartingBetween(
   toTime: number,
 ): Promise<JobSummary[]> {
   return listJobSummaries(database, {
-    condition: and(gte(jobs.startAt, fromTime), lt(jobs.startAt, toTime), isNotDeleted(jobs)),
+    condition: and(gte(jobs.startAt, fromTime), lt(jobs.startAt, toTime), IS_JOB_VISIBLE),
+  });
+}
+
+/** Returns the jobs that are not cancelled and occupy any part of `range`. */
+export async function listJobsOverlapping(database: Database, range: TimeRange): Promise<JobSummary[]> {
+  const overlappingJobs = await listJobSummaries(database, {
+    condition: and(
+      // The lower bound keeps the index scan independent of the history's length.
+      gt(jobs.startAt, range.startAt - MAX_JOB_DURATION_MS),
+      lt(jobs.startAt, range.endAt),
+      gt(jobs.endAt, range.startAt),
+      IS_JOB_VISIBLE,
+    ),
+  });
+
+  return overlappingJobs.filter((job) => job.status !== 'cancelled');
+}
+
+export function listJobsInProgress(database: Database): Promise<JobSummary[]> {
+  return listJobSummaries(database, {
+    condition: and(inArray(jobs.id, database.orm.select().from(jobsInProgress)), IS_JOB_VISIBLE),
   });
 }
 
@@ -115,7 +156,7 @@ export function listJobHistory(
     'vehicleId' in owner ? eq(jobs.vehicleId, owner.vehicleId) : eq(jobs.customerId, owner.customerId);
 
   return listJobSummaries(database, {
-    condition: and(ownerCondition, isNotDeleted(jobs)),
+    condition: and(ownerCondition, IS_JOB_VISIBLE),
     order: desc(jobs.startAt),
     page,
   });

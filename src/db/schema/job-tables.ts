@@ -47,6 +47,11 @@ export const jobEvents = sqliteTable(
   (table) => [index('job_events_job').on(table.jobId, table.status, table.deletedAt)],
 );
 
+/** Device-local index of the jobs whose status is `inProgress`. Triggers on `job_events` maintain it. */
+export const jobsInProgress = sqliteTable('jobs_in_progress', {
+  jobId: text().primaryKey(),
+});
+
 export const jobLines = sqliteTable(
   'job_lines',
   {

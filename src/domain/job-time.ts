@@ -1,0 +1,25 @@
+const MINUTE_MS = 60_000;
+
+/** Seven days. Queries for overlapping jobs look back this far. */
+export const MAX_JOB_DURATION_MINUTES: number = 7 * 24 * 60;
+export const MAX_JOB_DURATION_MS: number = MAX_JOB_DURATION_MINUTES * MINUTE_MS;
+
+/** Includes `startAt` and excludes `endAt`. */
+export interface TimeRange {
+  startAt: number;
+  endAt: number;
+}
+
+export function createTimeRange(startAt: number, durationMinutes: number): TimeRange {
+  if (!(durationMinutes > 0 && durationMinutes <= MAX_JOB_DURATION_MINUTES)) {
+    throw new RangeError(
+      `durationMinutes must be above 0 and at most ${MAX_JOB_DURATION_MINUTES}, received ${durationMinutes}`,
+    );
+  }
+
+  return { startAt, endAt: startAt + durationMinutes * MINUTE_MS };
+}
+
+export function getDurationMinutes({ startAt, endAt }: TimeRange): number {
+  return Math.round((endAt - startAt) / MINUTE_MS);
+}
