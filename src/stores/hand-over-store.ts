@@ -9,3 +9,8 @@ export const useHandOverStore = create<{ session: HandOverSession | null }>(() =
 export async function loadHandOverStore(database: Database): Promise<void> {
   useHandOverStore.setState({ session: await getHandOverSession(database) });
 }
+
+/** Returns whether a customer holds the device. */
+export function isHandOverActive(): boolean {
+  return useHandOverStore.getState().session !== null;
+}

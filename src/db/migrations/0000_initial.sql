@@ -224,7 +224,7 @@ CREATE TABLE `quotes` (
 --> statement-breakpoint
 CREATE INDEX `quotes_customer` ON `quotes` (`customer_id`);--> statement-breakpoint
 CREATE INDEX `quotes_vehicle` ON `quotes` (`vehicle_id`);--> statement-breakpoint
-CREATE INDEX `quotes_status` ON `quotes` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `quotes_open_first` ON `quotes` ((status <> 'booked' and status <> 'declined'),`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `reminder_texts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,

@@ -12,4 +12,4 @@ m0002
     }
   }
   
-// SQL checksum: 35cda7952bbbfa0f
+// SQL checksum: 28ea4d5a9d488d62

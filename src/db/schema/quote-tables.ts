@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { QUOTE_STATUSES } from '@/domain/quote';
@@ -6,6 +7,9 @@ import { syncedColumns } from './columns';
 import { customers, vehicles } from './customer-tables';
 import { files } from './file-tables';
 import { lineColumns } from './line-columns';
+
+/** SQLite uses the `quotes_open_first` index only for this exact expression. */
+export const IS_QUOTE_OPEN = sql`(status <> 'booked' and status <> 'declined')`;
 
 export const quotes = sqliteTable(
   'quotes',
@@ -27,7 +31,7 @@ export const quotes = sqliteTable(
   (table) => [
     index('quotes_customer').on(table.customerId),
     index('quotes_vehicle').on(table.vehicleId),
-    index('quotes_status').on(table.status, table.createdAt),
+    index('quotes_open_first').on(IS_QUOTE_OPEN, table.createdAt, table.id),
   ],
 );
 
