@@ -1,27 +1,45 @@
 import { useEffect } from 'react';
 
 import type { Entitlement } from '@/domain/tier';
-import { storeEntitlement } from '@/services/tier/entitlement';
-import { useEntitlementStore } from '@/stores/entitlement-store';
+import { applyEntitlement, refreshTier } from '@/stores/entitlement-store';
+import { showErrorToast } from '@/stores/toast';
 
+import { useNow } from './use-now';
 import { useServices } from './use-services';
 
-/** Keeps the stored entitlement equal to the store's. */
+/** Follows the store's entitlement in the background, and ends the paid tier when it expires. */
 export function useBillingSync(): void {
   const { database, platform } = useServices();
+  const currentMinute = useNow();
+
+  useEffect(() => refreshTier(database.getNow()), [database, currentMinute]);
 
   useEffect(() => {
-    async function applyEntitlement(entitlement: Entitlement): Promise<void> {
-      await storeEntitlement(database, entitlement);
-      useEntitlementStore.setState({ entitlement });
+    let updateCount = 0;
+
+    function handleEntitlement(entitlement: Entitlement): void {
+      updateCount += 1;
+      applyEntitlement(database, entitlement).catch(() =>
+        showErrorToast('Couldn’t save your plan. Check your free storage.'),
+      );
     }
 
-    // An unreachable store leaves the stored entitlement in force.
-    platform.billing
-      .getEntitlement()
-      .then(applyEntitlement)
-      .catch(() => undefined);
+    async function requestEntitlement(): Promise<void> {
+      const updateCountAtRequest = updateCount;
+      // An unreachable store leaves the stored entitlement in force.
+      const entitlement = await platform.billing.getEntitlement().catch(() => null);
 
-    return platform.billing.onChange((entitlement) => void applyEntitlement(entitlement));
+      // A slow answer must not undo a purchase that was made while it was pending.
+      if (entitlement && updateCount === updateCountAtRequest) handleEntitlement(entitlement);
+    }
+
+    void requestEntitlement();
+    const unsubscribeFromBilling = platform.billing.onChange(handleEntitlement);
+    const unsubscribeFromForeground = platform.lifecycle.subscribeToForeground(requestEntitlement);
+
+    return () => {
+      unsubscribeFromBilling();
+      unsubscribeFromForeground();
+    };
   }, [database, platform]);
 }

@@ -1,14 +1,23 @@
-import { getEffectiveTier, isFeatureAllowed, type PaidFeature, type Tier } from '@/domain/tier';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { countCheckedInJobs } from '@/db/repositories/allowance-repository';
+import { toLocalMonth } from '@/domain/local-date';
+import { isFeatureAllowed, type PaidFeature, type Tier } from '@/domain/tier';
 import { useEntitlementStore } from '@/stores/entitlement-store';
 
 import { useNow } from './use-now';
+import { useServiceQuery } from './use-service-query';
 
 export function useTier(): Tier {
-  const entitlement = useEntitlementStore((state) => state.entitlement);
-
-  return getEffectiveTier(entitlement, useNow());
+  return useEntitlementStore((state) => state.tier);
 }
 
 export function useHasFeature(feature: PaidFeature): boolean {
   return isFeatureAllowed(useTier(), feature);
+}
+
+export function useMonthlyCheckInCountQuery(): UseQueryResult<number> {
+  const month = toLocalMonth(useNow());
+
+  return useServiceQuery(['checkInCount', month], ({ database }) => countCheckedInJobs(database, month));
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PaidFeature } from '@/domain/tier';
+import { RootStack } from '@/navigation/root-stack';
+import { PaywallScreen } from '@/screens/settings/paywall-screen';
 
 export type SettingsParamList = {
   Settings: undefined;
@@ -9,5 +11,5 @@ export type SettingsParamList = {
 };
 
 export function renderSettingsRoutes(): ReactElement {
-  return <></>;
+  return <RootStack.Screen name="Paywall" component={PaywallScreen} />;
 }
