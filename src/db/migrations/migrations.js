@@ -12,4 +12,4 @@ m0002
     }
   }
   
-// SQL checksum: 28ea4d5a9d488d62
+// SQL checksum: ba05882ff8c29c77

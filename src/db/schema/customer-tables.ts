@@ -9,6 +9,7 @@ export const customers = sqliteTable(
   {
     ...syncedColumns,
     name: text().notNull(),
+    /** Empty, or the canonical form from `parsePhone`. */
     phone: text().notNull(),
     email: text().notNull(),
     address: text().notNull(),
@@ -21,7 +22,10 @@ export const customers = sqliteTable(
     archivedAt: integer(),
     createdAt: integer().notNull(),
   },
-  (table) => [index('customers_search_text').on(table.searchText)],
+  (table) => [
+    index('customers_search_text').on(table.searchText, table.id),
+    index('customers_phone').on(table.phone),
+  ],
 );
 
 export const vehicles = sqliteTable(

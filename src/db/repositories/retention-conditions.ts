@@ -1,0 +1,37 @@
+import { and, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
+
+import { isNotDeleted } from '@/db/records';
+import { customers, type vehicles } from '@/db/schema/customer-tables';
+import { reportSnapshots } from '@/db/schema/evidence-tables';
+import { invoices, payments } from '@/db/schema/invoice-tables';
+import { jobs } from '@/db/schema/job-tables';
+
+export type ArchivableTable = typeof customers | typeof vehicles;
+
+export function isActive(table: ArchivableTable): SQL | undefined {
+  return and(isNull(table.archivedAt), isNotDeleted(table));
+}
+
+/** Matches a customer or vehicle that has a signed report or a payment, and so must stay reachable. */
+export function hasRetainedJob(table: ArchivableTable): SQL {
+  const ownerColumn = table === customers ? jobs.customerId : jobs.vehicleId;
+
+  return sql`exists (
+    select 1 from ${jobs} where ${ownerColumn} = ${table.id} and (
+      exists (select 1 from ${reportSnapshots} where ${reportSnapshots.jobId} = ${jobs.id})
+      or exists (
+        select 1 from ${invoices} join ${payments} on ${payments.invoiceId} = ${invoices.id}
+        where ${invoices.jobId} = ${jobs.id} and ${isNotDeleted(payments)}
+      )
+    )
+  )`;
+}
+
+/** Also matches a tombstone from a device that had not yet received the signed report or the payment. */
+export function isReachable(table: ArchivableTable): SQL | undefined {
+  return or(isNotDeleted(table), hasRetainedJob(table));
+}
+
+export function isArchived(table: ArchivableTable): SQL | undefined {
+  return and(or(isNotNull(table.archivedAt), isNotNull(table.deletedAt)), isReachable(table));
+}
