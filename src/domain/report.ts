@@ -1,9 +1,12 @@
+import { deriveId } from './derive-id';
+
 /** Front, front-left, left, rear-left, rear, rear-right, right, front-right. Left is the driver's side. */
 export const ANGLES = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 export type Angle = (typeof ANGLES)[number];
 
 export const PHOTO_PHASES = ['in', 'out', 'closeup'] as const;
 export type PhotoPhase = (typeof PHOTO_PHASES)[number];
+export type AnglePhase = Exclude<PhotoPhase, 'closeup'>;
 
 export const DAMAGE_TYPES = [
   'scratch',
@@ -44,4 +47,18 @@ export function getReportState(signedPhases: readonly ReportPhase[]): ReportStat
   if (signedPhases.includes('handBack')) return 'completed';
 
   return signedPhases.includes('checkIn') ? 'checkedIn' : 'draft';
+}
+
+/** Returns the phase whose signature locks a photo of `photoPhase`. */
+export function getReportPhase(photoPhase: PhotoPhase): ReportPhase {
+  return photoPhase === 'out' ? 'handBack' : 'checkIn';
+}
+
+/** Returns the `id` of the `files` row for the thumbnail of `photoId`. */
+export function getThumbnailFileId(photoId: string): string {
+  return deriveId(photoId, 'thumbnail');
+}
+
+export function listMissingAngles(photos: readonly { angle: Angle }[]): Angle[] {
+  return ANGLES.filter((angle) => !photos.some((photo) => photo.angle === angle));
 }
