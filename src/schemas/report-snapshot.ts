@@ -1,6 +1,7 @@
 import stringify from 'safe-stable-stringify';
 import { z } from 'zod';
 
+import { DIAGRAM_BODIES } from '@/domain/diagram/diagram-body';
 import { ANGLES, DAMAGE_TYPES } from '@/domain/report';
 import { VEHICLE_SIZES } from '@/domain/vehicle';
 
@@ -72,7 +73,7 @@ const checkInContentSchema = signedPhaseSchema.extend({
     odometerMiles: z.int().nullable(),
     fuelPercent: z.int().nullable(),
   }),
-  diagramBody: z.enum(['car', 'suv', 'truck']),
+  diagramBody: z.enum(DIAGRAM_BODIES),
   marks: z.array(signedMarkSchema),
 });
 

@@ -2,16 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { addenda, type Addendum, type ReportSnapshot, reportSnapshots } from '@/db/schema/evidence-tables';
-import { listReportVersions, type ReportVersion } from '@/domain/report-versions';
 
-/** Returns the signed versions of a report, the default one first; none for a draft. */
-export async function listSignedVersions(
-  { orm }: Database,
-  reportId: string,
-): Promise<ReportVersion<ReportSnapshot>[]> {
-  return listReportVersions(
-    await orm.select().from(reportSnapshots).where(eq(reportSnapshots.reportId, reportId)),
-  );
+export function listSnapshots({ orm }: Database, reportId: string): Promise<ReportSnapshot[]> {
+  return orm.select().from(reportSnapshots).where(eq(reportSnapshots.reportId, reportId));
 }
 
 export async function findSnapshotByCode({ orm }: Database, code: string): Promise<ReportSnapshot | null> {

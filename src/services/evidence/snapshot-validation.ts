@@ -1,5 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { ANGLE_LABELS } from '@/constants/labels';
+import { REPORT_PHASE_LABELS } from '@/constants/report-text';
 import type { ReportSnapshot } from '@/db/schema/evidence-tables';
 import { getPhotoPath, getSignaturePath } from '@/domain/file-paths';
 import { toVerificationCode } from '@/domain/verification-code';
@@ -17,6 +19,8 @@ export type SnapshotFields = Omit<ReportSnapshot, 'revision'>;
 export interface SnapshotFile extends SignedFile {
   /** Relative to the document directory. */
   path: string;
+  /** Names the file for the user. */
+  label: string;
 }
 
 /** Derives every column of a snapshot's row, except its revision, from `content`. */
@@ -50,17 +54,25 @@ export async function isSnapshotValid(crypto: Crypto, row: SnapshotFields): Prom
   );
 }
 
+function toPhotoFile({ id, sha256 }: SignedFile, label: string): SnapshotFile {
+  return { id, sha256, path: getPhotoPath(id), label };
+}
+
 /** Returns the photos and the signature whose hashes `row` holds; none when its content is invalid. */
 export function listSnapshotFiles(row: Pick<ReportSnapshot, 'content'>): SnapshotFile[] {
   const content = parseSnapshotContent(row.content);
   if (!content) return [];
 
-  const closeups = content.phase === 'checkIn' ? content.marks.flatMap((mark) => mark.closeup ?? []) : [];
-  const photoFiles = [...content.photos, ...closeups].map(({ id, sha256 }) => ({
-    id,
-    sha256,
-    path: getPhotoPath(id),
-  }));
+  const phaseLabel = REPORT_PHASE_LABELS[content.phase];
+  const marks = content.phase === 'checkIn' ? content.marks : [];
 
-  return [...photoFiles, { ...content.signature, path: getSignaturePath(content.signature.id) }];
+  return [
+    ...content.photos.map((photo) =>
+      toPhotoFile(photo, `${phaseLabel} photo (${ANGLE_LABELS[photo.angle]})`),
+    ),
+    ...marks.flatMap(({ closeup, number }) =>
+      closeup ? toPhotoFile(closeup, `Close-up of mark ${number}`) : [],
+    ),
+    { ...content.signature, path: getSignaturePath(content.signature.id), label: `${phaseLabel} signature` },
+  ];
 }
