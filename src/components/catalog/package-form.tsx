@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import IconCar from '@tabler/icons-react-native/IconCar';
+import IconClock from '@tabler/icons-react-native/IconClock';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { EditorLayout } from '@/components/layouts/editor-layout';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/flex';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { SectionCard } from '@/components/ui/section-card';
+import { VEHICLE_SIZE_LABELS } from '@/constants/labels';
+import type { ServicePackage } from '@/db/schema/catalog-tables';
+import { formatDecimalAmount } from '@/domain/money';
+import { VEHICLE_SIZES } from '@/domain/vehicle';
+import { useDeletePackage, useSavePackage } from '@/hooks/use-catalog';
+import { useRootNavigation } from '@/navigation/use-root-navigation';
+import { MINUTES_PER_HOUR, packageFormSchema, type PackageFormValues } from '@/schemas/catalog';
+import { splitIntoChunks } from '@/utils/collections';
+
+import { confirmCatalogDeletion } from './confirm-catalog-deletion';
+
+const NEW_PACKAGE_DURATION_MINUTES = 120;
+const SIZE_ROWS = splitIntoChunks(VEHICLE_SIZES, 2);
+
+function getDefaultValues(servicePackage: ServicePackage | undefined): PackageFormValues {
+  const durationMinutes = servicePackage?.durationMinutes ?? NEW_PACKAGE_DURATION_MINUTES;
+  const priceEntries = VEHICLE_SIZES.map((size) => [
+    size,
+    servicePackage ? formatDecimalAmount(servicePackage.priceCentsBySize[size]) : '',
+  ]);
+
+  return {
+    name: servicePackage?.name ?? '',
+    description: servicePackage?.description ?? '',
+    prices: Object.fromEntries(priceEntries),
+    duration: {
+      hours: String(Math.floor(durationMinutes / MINUTES_PER_HOUR)),
+      minutes: String(durationMinutes % MINUTES_PER_HOUR),
+    },
+  };
+}
+
+export function PackageForm({ servicePackage }: { servicePackage?: ServicePackage }): ReactElement {
+  const navigation = useRootNavigation();
+  const saveMutation = useSavePackage();
+  const deleteMutation = useDeletePackage();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(packageFormSchema),
+    defaultValues: getDefaultValues(servicePackage),
+  });
+
+  const submitForm = handleSubmit(async (fields) => {
+    if ((await saveMutation.run({ ...fields, id: servicePackage?.id })).isSuccess) navigation.goBack();
+  });
+
+  async function deletePackage({ id, name }: ServicePackage): Promise<void> {
+    if (!(await confirmCatalogDeletion(name))) return;
+    if ((await deleteMutation.run(id)).isSuccess) navigation.goBack();
+  }
+
+  return (
+    <EditorLayout
+      title={servicePackage ? 'Edit package' : 'New package'}
+      isDirty={formState.isDirty}
+      onSubmit={submitForm}
+      destructiveAction={
+        servicePackage && { label: 'Delete package', onPress: () => deletePackage(servicePackage) }
+      }
+    >
+      <Card>
+        <FormTextField control={control} name="name" label="Name" returnKeyType="next" />
+        <FormTextField control={control} name="description" label="What’s included" kind="note" />
+      </Card>
+      <SectionCard icon={IconCar} title="Price by vehicle size">
+        {SIZE_ROWS.map((sizes) => (
+          <Row key={sizes[0]} gap="md" align="flex-start">
+            {sizes.map((size) => (
+              <FormTextField
+                key={size}
+                control={control}
+                name={`prices.${size}`}
+                label={VEHICLE_SIZE_LABELS[size]}
+                kind="money"
+                returnKeyType="next"
+                fill
+              />
+            ))}
+          </Row>
+        ))}
+        {servicePackage && <Notice message="Existing quotes, jobs and invoices keep their prices." />}
+      </SectionCard>
+      <SectionCard icon={IconClock} title="Time to book">
+        <Row gap="md" align="flex-start">
+          <FormTextField
+            control={control}
+            name="duration.hours"
+            label="Hours"
+            kind="integer"
+            returnKeyType="next"
+            fill
+          />
+          <FormTextField control={control} name="duration.minutes" label="Minutes" kind="integer" fill />
+        </Row>
+      </SectionCard>
+    </EditorLayout>
+  );
+}
