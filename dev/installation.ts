@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { type LocalValue, readLocalValue, writeLocalValue } from '@/db/repositories/local-state-repository';
 import { getEffectiveTier } from '@/domain/tier';
 import type { Platform } from '@/platform/platform';
+import { savePin } from '@/services/hand-over/pin';
 import { createServiceContext } from '@/services/service-context';
 import { getStoredEntitlement } from '@/services/tier/entitlement';
 
+import { DEMO_PIN } from './demo/demo-ids';
 import { insertDemoData } from './demo/insert-demo-data';
 import type { DevEnvironment, InitialData } from './dev-environment';
 
@@ -25,7 +27,10 @@ export async function prepareInstallation(
 
   if (!(await readLocalValue(context.database, IS_PREPARED))) {
     await writeLocalValue(context.database, IS_PREPARED, true);
-    if (data === 'demo') await insertDemoData(context);
+    if (data === 'demo') {
+      await insertDemoData(context);
+      await savePin(context, DEMO_PIN);
+    }
   }
 
   billing.setState(getEffectiveTier(await getStoredEntitlement(context.database), platform.clock.getNow()));

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getQuoteSummary, listQuotes, type QuoteSummary } from '@/db/repositories/quote-repository';
+import { loadQuoteSource, type QuoteSource, type QuoteTarget } from '@/services/quotes/load-quote-source';
 
 import { type PagedQuery, usePagedQuery, useServiceQuery } from './use-service-query';
 
@@ -10,4 +11,11 @@ export function useQuoteListQuery(): PagedQuery<QuoteSummary> {
 
 export function useQuoteQuery(quoteId: string): UseQueryResult<QuoteSummary> {
   return useServiceQuery(['quote', quoteId], ({ database }) => getQuoteSummary(database, quoteId));
+}
+
+export function useQuoteSourceQuery(target: QuoteTarget): UseQueryResult<QuoteSource> {
+  // The first save adds `quoteId` to `target`; the form must stay mounted while that loads.
+  return useServiceQuery(['quoteSource', target], ({ database }) => loadQuoteSource(database, target), {
+    keepsPreviousData: true,
+  });
 }

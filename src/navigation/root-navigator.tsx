@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useHandOverStore } from '@/stores/hand-over-store';
+
+import { HandOverNavigator } from './hand-over-navigator';
 import { navigationRef } from './navigation-ref';
 import { RootStack } from './root-stack';
 import { renderBackupRoutes } from './routes/backup-routes';
@@ -17,8 +20,32 @@ import { TabNavigator } from './tab-navigator';
 import { useNavigationTheme } from './use-navigation-theme';
 
 export function RootNavigator(): ReactElement {
+  const theme = useNavigationTheme();
+  const session = useHandOverStore((state) => state.session);
+  const returnRoutes = useHandOverStore((state) => state.returnRoutes);
+
+  // The detailer's routes are not registered during hand-over, so an action that names one is ignored.
+  if (session) {
+    return (
+      <NavigationContainer
+        key="customer"
+        ref={navigationRef}
+        theme={theme}
+        onUnhandledAction={() => undefined}
+      >
+        <HandOverNavigator session={session} />
+      </NavigationContainer>
+    );
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
+    <NavigationContainer
+      key="detailer"
+      ref={navigationRef}
+      theme={theme}
+      initialState={returnRoutes ? { routes: returnRoutes } : undefined}
+      onReady={() => useHandOverStore.setState({ returnRoutes: null })}
+    >
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {renderBackupRoutes()}

@@ -14,7 +14,7 @@ import { jobs } from '@/db/schema/job-tables';
 import { IS_QUOTE_OPEN, type Quote, type QuoteLine, quoteLines, quotes } from '@/db/schema/quote-tables';
 import { RecordNotFoundError } from '@/domain/errors';
 import { calculateTotals, type Totals } from '@/domain/pricing';
-import { isQuoteApproved, type QuoteStatus } from '@/domain/quote';
+import { getEffectiveQuoteStatus, isQuoteApproved, type QuoteStatus } from '@/domain/quote';
 import type { EditedLine } from '@/domain/service-selection';
 import { groupByKey } from '@/utils/collections';
 
@@ -60,8 +60,10 @@ async function listQuoteSummaries(
   return rows.map(({ quote, customer, vehicle }) => {
     const lines = linesByQuoteId.get(quote.id) ?? [];
     const totals = calculateTotals(lines, quote.taxRateMilliPercent);
+    const jobId = jobIdsByQuoteId.get(quote.id) ?? null;
+    const status = getEffectiveQuoteStatus(quote.status, jobId !== null);
 
-    return { ...quote, customer, vehicle, lines, totals, jobId: jobIdsByQuoteId.get(quote.id) ?? null };
+    return { ...quote, status, customer, vehicle, lines, totals, jobId };
   });
 }
 
