@@ -1,6 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findCustomerByPhone } from '@/db/repositories/customer-repository';
+import {
+  type CustomerInput,
+  findCustomerByPhone,
+  insertCustomer,
+  setReturnInterval,
+  updateCustomer,
+} from '@/db/repositories/customer-repository';
 import {
   type CustomerSearch,
   type CustomerSummary,
@@ -11,6 +17,7 @@ import type { CustomerVehicle } from '@/db/repositories/vehicle-repository';
 import type { Customer } from '@/db/schema/customer-tables';
 import { parsePhone } from '@/domain/phone';
 import type { PickedContact } from '@/platform/contacts';
+import { type CustomerOverview, getCustomerOverview } from '@/services/customers/overviews';
 import { pickContact } from '@/services/customers/pick-contact';
 import { quickAddCustomer, type QuickAddInput } from '@/services/customers/quick-add-customer';
 
@@ -32,6 +39,12 @@ export function useCustomerSummaryQuery(
   );
 }
 
+export function useCustomerOverviewQuery(customerId: string): UseQueryResult<CustomerOverview> {
+  return useServiceQuery(['customerOverview', customerId], ({ database }) =>
+    getCustomerOverview(database, customerId),
+  );
+}
+
 /** Finds a customer other than `customerId` who has the typed number. */
 export function useDuplicatePhoneQuery(
   phoneText: string,
@@ -44,6 +57,22 @@ export function useDuplicatePhoneQuery(
   );
 }
 
+/** Updates `customerId`, or adds a customer. The result is the customer's ID. */
+export function useSaveCustomer(customerId?: string): ServiceMutation<CustomerInput, string> {
+  return useServiceMutation(async ({ database }, input: CustomerInput) => {
+    if (!customerId) return (await insertCustomer(database, input)).id;
+
+    await updateCustomer(database, customerId, input);
+    return customerId;
+  });
+}
+
+export function useSetReturnInterval(customerId: string): ServiceMutation<number | null> {
+  return useServiceMutation(({ database }, days: number | null) =>
+    setReturnInterval(database, customerId, days),
+  );
+}
+
 export function useQuickAddCustomer(): ServiceMutation<QuickAddInput, CustomerVehicle> {
   return useServiceMutation(({ database }, input: QuickAddInput) => quickAddCustomer(database, input));
 }
@@ -53,4 +82,13 @@ export function usePickContact(): ServiceMutation<void, PickedContact | null> {
     errorMessage: 'Couldn’t open your contacts.',
     isReadOnly: true,
   });
+}
+
+/** Opens an empty mail in the user's default mail app. */
+export function useOpenMailComposer(): ServiceMutation<string> {
+  return useServiceMutation(
+    ({ platform }, email: string) =>
+      platform.linking.openUrl(`mailto:${encodeURIComponent(email).replace('%40', '@')}`),
+    { errorMessage: 'Couldn’t open a mail app.', isReadOnly: true },
+  );
 }

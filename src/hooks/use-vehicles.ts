@@ -7,6 +7,7 @@ import {
   updateVehicle,
   type VehicleDetails,
 } from '@/db/repositories/vehicle-repository';
+import { getVehicleOverview, type VehicleOverview } from '@/services/customers/overviews';
 
 import { type ServiceMutation, useServiceMutation } from './use-service-mutation';
 import { useServiceQuery } from './use-service-query';
@@ -17,6 +18,12 @@ export function useCustomerVehicleQuery(vehicleId: string | null): UseQueryResul
     ['customerVehicle', vehicleId],
     async ({ database }) => (vehicleId ? getCustomerVehicle(database, vehicleId) : null),
     { keepsPreviousData: true },
+  );
+}
+
+export function useVehicleOverviewQuery(vehicleId: string): UseQueryResult<VehicleOverview> {
+  return useServiceQuery(['vehicleOverview', vehicleId], ({ database }) =>
+    getVehicleOverview(database, vehicleId),
   );
 }
 

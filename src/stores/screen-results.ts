@@ -7,6 +7,7 @@ import type { CustomerVehicle } from '@/db/repositories/vehicle-repository';
 export type ResultListeners<Result> = Map<string, (result: Result) => void>;
 
 export const vehicleListeners: ResultListeners<CustomerVehicle> = new Map();
+export const vinListeners: ResultListeners<string> = new Map();
 
 export function sendScreenResult<Result>(
   listeners: ResultListeners<Result>,

@@ -1,7 +1,9 @@
 import { VEHICLE_SIZE_LABELS } from '@/constants/labels';
 import type { VehicleSize } from '@/domain/vehicle';
 
-import { joinDetails } from './format-text';
+import { formatVehicleName, joinDetails } from './format-text';
+
+const MAX_NAMED_VEHICLES = 2;
 
 /** `Truck · Blue · RKT 4821` */
 export function describeVehicle({
@@ -14,4 +16,12 @@ export function describeVehicle({
   plate: string;
 }): string {
   return joinDetails([VEHICLE_SIZE_LABELS[size], color, plate]);
+}
+
+/** `2021 Ford F-150 · 2018 Mazda MX-5 · 3 more` */
+export function summarizeVehicles(vehicles: readonly Parameters<typeof formatVehicleName>[0][]): string {
+  const names = vehicles.slice(0, MAX_NAMED_VEHICLES).map(formatVehicleName);
+  const remainingCount = vehicles.length - names.length;
+
+  return joinDetails([...names, remainingCount > 0 ? `${remainingCount} more` : null]);
 }

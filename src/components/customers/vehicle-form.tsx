@@ -12,6 +12,7 @@ import { useSaveVehicle } from '@/hooks/use-vehicles';
 import { vehicleFormSchema, type VehicleFormValues } from '@/schemas/vehicle-form';
 
 import { VehicleFieldsCard } from './vehicle-fields-card';
+import { VinFieldCard } from './vin-field-card';
 
 interface VehicleFormProps {
   title: string;
@@ -29,6 +30,7 @@ function toFormValues(vehicle: Vehicle | undefined): VehicleFormValues {
     model: vehicle?.model ?? '',
     color: vehicle?.color ?? '',
     plate: vehicle?.plate ?? '',
+    vin: vehicle?.vin ?? '',
   };
 }
 
@@ -38,7 +40,7 @@ export function VehicleForm({ title, customerId, vehicle, onSaved }: VehicleForm
   const { isDirty, errors } = form.formState;
 
   const submitForm = form.handleSubmit(async (details) => {
-    const outcome = await saveVehicle.run({ ...details, vin: vehicle?.vin ?? '' });
+    const outcome = await saveVehicle.run(details);
     if (outcome.isSuccess) onSaved(outcome.result);
   });
 
@@ -50,6 +52,7 @@ export function VehicleForm({ title, customerId, vehicle, onSaved }: VehicleForm
         summary={errors.size && <Notice tone="danger" message="The vehicle needs a size." />}
         onSubmit={submitForm}
       >
+        <VinFieldCard />
         <VehicleFieldsCard>
           <Row align="flex-start" gap="md">
             <FormTextField

@@ -6,7 +6,7 @@ import { type Customer, customers } from '@/db/schema/customer-tables';
 import { getPhoneDigits } from '@/domain/phone';
 import { buildSearchText } from '@/domain/search-text';
 
-import { isReachable } from './retention-conditions';
+import { isReachable } from './job-owner-conditions';
 
 export type CustomerInput = Pick<
   Customer,

@@ -7,7 +7,7 @@ import { getSearchTerms } from '@/domain/search-text';
 import { groupByKey } from '@/utils/collections';
 
 import { getCustomer } from './customer-repository';
-import { isActive, isArchived, isReachable } from './retention-conditions';
+import { isActive, isArchived, isReachable } from './job-owner-conditions';
 import { listActiveVehicles, listCustomerVehicles } from './vehicle-repository';
 
 export interface CustomerSummary extends Customer {

@@ -6,7 +6,7 @@ import { type Customer, type Vehicle, vehicles } from '@/db/schema/customer-tabl
 import { buildSearchText } from '@/domain/search-text';
 
 import { getCustomer } from './customer-repository';
-import { isActive, isArchived } from './retention-conditions';
+import { isActive, isArchived } from './job-owner-conditions';
 
 export type VehicleDetails = Pick<Vehicle, 'year' | 'make' | 'model' | 'color' | 'plate' | 'vin' | 'size'>;
 export type VehicleInput = VehicleDetails & { customerId: string; id?: string };

@@ -1,12 +1,18 @@
-import { and, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { isNotDeleted } from '@/db/records';
 import { customers, type vehicles } from '@/db/schema/customer-tables';
 import { reportSnapshots } from '@/db/schema/evidence-tables';
 import { invoices, payments } from '@/db/schema/invoice-tables';
 import { jobs } from '@/db/schema/job-tables';
+import type { quotes } from '@/db/schema/quote-tables';
+import type { JobOwner } from '@/domain/job-owner';
 
 export type ArchivableTable = typeof customers | typeof vehicles;
+
+export function belongsToOwner(table: typeof jobs | typeof quotes, owner: JobOwner): SQL {
+  return 'vehicleId' in owner ? eq(table.vehicleId, owner.vehicleId) : eq(table.customerId, owner.customerId);
+}
 
 export function isActive(table: ArchivableTable): SQL | undefined {
   return and(isNull(table.archivedAt), isNotDeleted(table));
