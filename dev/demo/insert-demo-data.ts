@@ -5,6 +5,7 @@ import { storeEntitlement } from '@/services/tier/entitlement';
 import { insertDemoCustomers } from './insert-demo-customers';
 import { insertDemoJobs } from './insert-demo-jobs';
 import { insertDemoQuotes } from './insert-demo-quotes';
+import { insertDemoReports } from './insert-demo-reports';
 
 export async function insertDemoData(context: ServiceContext): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
@@ -24,5 +25,6 @@ export async function insertDemoData(context: ServiceContext): Promise<void> {
     await insertDemoCustomers(transaction);
     await insertDemoQuotes(transaction);
     await insertDemoJobs(transaction);
+    await insertDemoReports({ ...context, database: transaction });
   });
 }
