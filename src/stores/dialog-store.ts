@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import type { ControlSize } from '@/theme/tokens';
 
+import { isHandOverActive } from './hand-over-store';
+
 export interface DialogOption<Value> {
   label: string;
   value: Value;
@@ -34,6 +36,9 @@ export function dismissDialog(): void {
 
 /** Shows a dialog and resolves to the chosen option's value, or to null when the user cancels. */
 export function chooseOption<const Value>(request: DialogRequest<Value>): Promise<Value | null> {
+  // Dialogs are for the detailer; a customer who holds the device must not answer one.
+  if (isHandOverActive()) return Promise.resolve(null);
+
   dismissDialog();
 
   return new Promise((resolve) => {

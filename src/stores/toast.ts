@@ -1,4 +1,6 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
+
+import { isHandOverActive } from './hand-over-store';
 
 export interface ToastAction {
   label: string;
@@ -9,8 +11,12 @@ const NOTICE_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 const ACTION_DURATION_MS = 10_000;
 
+function showToDetailer(params: ToastShowParams): void {
+  if (!isHandOverActive()) Toast.show(params);
+}
+
 export function showToast(message: string, actions: readonly ToastAction[] = []): void {
-  Toast.show({
+  showToDetailer({
     type: 'success',
     text1: message,
     props: { actions },
@@ -19,7 +25,7 @@ export function showToast(message: string, actions: readonly ToastAction[] = [])
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, props: { actions: [] }, visibilityTime: ERROR_DURATION_MS });
+  showToDetailer({ type: 'error', text1: message, props: { actions: [] }, visibilityTime: ERROR_DURATION_MS });
 }
 
 export function hideToast(): void {
