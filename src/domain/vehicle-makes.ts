@@ -73,6 +73,7 @@ const CODES_BY_MAKE: Record<string, string> = {
 
 export const VEHICLE_MAKES: readonly string[] = Object.keys(CODES_BY_MAKE);
 
+/** `manufacturerCode` must have three characters. */
 export function listMakesForCode(manufacturerCode: string): string[] {
-  return VEHICLE_MAKES.filter((make) => CODES_BY_MAKE[make]?.split(' ').includes(manufacturerCode));
+  return VEHICLE_MAKES.filter((make) => CODES_BY_MAKE[make]?.includes(manufacturerCode));
 }

@@ -34,7 +34,7 @@ CREATE TABLE `customers` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `customers_search_text` ON `customers` (`search_text`,`id`);--> statement-breakpoint
+CREATE INDEX `customers_search_text` ON `customers` (`search_text`,`id`,`archived_at`,`deleted_at`);--> statement-breakpoint
 CREATE INDEX `customers_phone` ON `customers` (`phone`);--> statement-breakpoint
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -12,4 +12,4 @@ m0002
     }
   }
   
-// SQL checksum: ba05882ff8c29c77
+// SQL checksum: c0469b03e50ef512

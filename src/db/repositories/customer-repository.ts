@@ -13,6 +13,8 @@ export type CustomerInput = Pick<
   'name' | 'phone' | 'email' | 'address' | 'notes' | 'returnIntervalDays'
 >;
 
+export type CustomerContact = Pick<Customer, 'name' | 'phone' | 'email' | 'address'>;
+
 type NewCustomer = CustomerInput & Partial<Pick<Customer, 'id' | 'importedLastVisitOn'>>;
 
 function buildCustomerSearchText({ name, phone, email, address }: CustomerInput): string {
@@ -72,4 +74,11 @@ export async function findCustomerByPhone(
     .limit(1);
 
   return customer ?? null;
+}
+
+/** Returns every active and archived customer. */
+export function listCustomerContacts({ orm }: Database): Promise<CustomerContact[]> {
+  const { name, phone, email, address } = customers;
+
+  return orm.select({ name, phone, email, address }).from(customers).where(isReachable(customers));
 }

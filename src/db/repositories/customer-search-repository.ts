@@ -1,4 +1,4 @@
-import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import type { Page } from '@/db/records';
@@ -7,7 +7,7 @@ import { getSearchTerms } from '@/domain/search-text';
 import { groupByKey } from '@/utils/collections';
 
 import { getCustomer } from './customer-repository';
-import { isActive, isArchived, isReachable } from './job-owner-conditions';
+import { type ArchivableTable, isActive, isArchived, isReachable } from './job-owner-conditions';
 import { listActiveVehicles, listCustomerVehicles } from './vehicle-repository';
 
 export interface CustomerSummary extends Customer {
@@ -20,14 +20,25 @@ export interface CustomerSearch {
   scope: 'active' | 'archived';
 }
 
-// Unlike LIKE, `instr` gives `%` and `_` no special meaning.
-function containsTerm({ orm }: Database, term: string): SQL | undefined {
-  const vehicleOwnerIds = orm
-    .select({ customerId: vehicles.customerId })
-    .from(vehicles)
-    .where(and(sql`instr(${vehicles.searchText}, ${term})`, isReachable(vehicles)));
+function containsTerm(table: ArchivableTable, term: string): SQL {
+  // Unlike LIKE, `instr` gives `%` and `_` no special meaning.
+  return sql`instr(${table.searchText}, ${term})`;
+}
 
-  return or(sql`instr(${customers.searchText}, ${term})`, inArray(customers.id, vehicleOwnerIds));
+/** The longest term, usually the most selective, scans the vehicles once; the others check only its matches. */
+function buildTermConditions({ orm }: Database, query: string): (SQL | undefined)[] {
+  const terms = getSearchTerms(query).sort((first, second) => second.length - first.length);
+
+  return terms.map((term, index) => {
+    const isMatchingVehicle = and(containsTerm(vehicles, term), isReachable(vehicles));
+    const ownerIds = orm.select({ customerId: vehicles.customerId }).from(vehicles);
+    const ownsMatchingVehicle =
+      index === 0
+        ? inArray(customers.id, ownerIds.where(isMatchingVehicle))
+        : exists(ownerIds.where(and(eq(vehicles.customerId, customers.id), isMatchingVehicle)));
+
+    return or(containsTerm(customers, term), ownsMatchingVehicle);
+  });
 }
 
 /** Returns, in name order, the customers whose own or vehicles' text contains every word of `query`. */
@@ -37,7 +48,7 @@ export async function searchCustomers(
   page: Page,
 ): Promise<CustomerSummary[]> {
   const scopeCondition = scope === 'active' ? isActive(customers) : isArchived(customers);
-  const termConditions = getSearchTerms(query).map((term) => containsTerm(database, term));
+  const termConditions = buildTermConditions(database, query);
 
   const customerRows = await database.orm
     .select()

@@ -23,7 +23,8 @@ export const customers = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [
-    index('customers_search_text').on(table.searchText, table.id),
+    // Holds every column that a search filters on, so that only matching rows are read.
+    index('customers_search_text').on(table.searchText, table.id, table.archivedAt, table.deletedAt),
     index('customers_phone').on(table.phone),
   ],
 );

@@ -4,6 +4,7 @@ import type { JobOwner } from '@/domain/job-owner';
 import { RootStack } from '@/navigation/root-stack';
 import { ArchivedCustomersScreen } from '@/screens/customers/archived-customers-screen';
 import { CustomerEditorScreen } from '@/screens/customers/customer-editor-screen';
+import { CustomerImportScreen } from '@/screens/customers/customer-import-screen';
 import { CustomerScreen } from '@/screens/customers/customer-screen';
 import { GalleryScreen } from '@/screens/customers/gallery-screen';
 import { JobHistoryScreen } from '@/screens/customers/job-history-screen';
@@ -34,6 +35,7 @@ export function renderCustomerRoutes(): ReactElement {
     <>
       <RootStack.Screen name="ArchivedCustomers" component={ArchivedCustomersScreen} />
       <RootStack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
+      <RootStack.Screen name="CustomerImport" component={CustomerImportScreen} />
       <RootStack.Screen name="Customer" component={CustomerScreen} />
       <RootStack.Screen name="Gallery" component={GalleryScreen} />
       <RootStack.Screen name="JobHistory" component={JobHistoryScreen} />
