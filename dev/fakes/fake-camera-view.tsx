@@ -1,6 +1,8 @@
+import { useRoute } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import type { CameraViewProps } from '@/platform/camera';
 
 import type { FakeCamera } from './fake-camera';
@@ -19,10 +21,17 @@ export function createFakeCameraView(
     ref,
     accessibilityLabel,
     isTorchOn,
+    zoom = 0,
+    onMountError,
     onReady,
     onBarcodeScanned,
   }: CameraViewProps): ReactElement {
-    const reportReady = useEffectEvent(onReady);
+    const reportStartup = useEffectEvent(() =>
+      camera.mountError ? onMountError(camera.mountError) : onReady(),
+    );
+    const isLandscape = useIsLandscape();
+    // The demo photos are landscape, so the simulated user turns the phone to match the hand-back overlay.
+    const isHeldSideways = useRoute().name === 'HandBack' && !isLandscape;
 
     useImperativeHandle(ref, () => ({
       takePhoto: async () =>
@@ -30,7 +39,7 @@ export function createFakeCameraView(
     }));
 
     useEffect(() => {
-      reportReady();
+      reportStartup();
     }, []);
 
     useEffect(() => {
@@ -45,13 +54,14 @@ export function createFakeCameraView(
         testID="camera-view"
         accessibilityLabel={accessibilityLabel}
         aria-selected={isTorchOn}
+        aria-valuenow={zoom}
         style={StyleSheet.absoluteFill}
       >
         {imageSource && (
           <Image
             source={imageSource.getAssetId(accessibilityLabel)}
             resizeMode="contain"
-            style={styles.image}
+            style={[styles.image, { transform: [{ scale: 1 + zoom }] }, isHeldSideways && styles.sideways]}
           />
         )}
       </View>
@@ -59,4 +69,7 @@ export function createFakeCameraView(
   };
 }
 
-const styles = StyleSheet.create({ image: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({
+  image: { width: '100%', height: '100%' },
+  sideways: { transform: [{ rotate: '90deg' }, { scale: 4 / 3 }] },
+});

@@ -7,6 +7,8 @@ export class FakeCamera implements Camera {
   isPermissionGranted = true;
   photoSize = { width: 3024, height: 4032 };
   captureCount = 0;
+  /** While set, a camera view fails to start. */
+  mountError: Error | null = null;
   /** Set by the mounted camera view while it scans. */
   barcodeListener: ((payload: string) => void) | undefined;
 

@@ -35,3 +35,10 @@ export const DAMAGE_TYPE_COLORS: Record<DamageType, string> = {
   crack: '#be185d',
   other: FILL_COLORS.neutral,
 };
+
+/** Between the hood and each side view. */
+export const SIDE_LABELS = [
+  { text: 'Left', x: 126, y: 44 },
+  { text: 'Right', x: 334, y: 44 },
+] as const;
+export const SIDE_LABEL_FONT_SIZE = 16;

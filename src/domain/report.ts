@@ -28,6 +28,13 @@ export type WizardStep = (typeof WIZARD_STEPS)[number];
 
 export type ReportState = 'draft' | 'checkedIn' | 'completed';
 
+export interface AnglePhoto {
+  id: string;
+  angle: Angle;
+  width: number;
+  height: number;
+}
+
 export interface Checklist {
   hasPersonalItems: boolean;
   personalItemsNote: string;
@@ -61,4 +68,8 @@ export function getThumbnailFileId(photoId: string): string {
 
 export function listMissingAngles(photos: readonly { angle: Angle }[]): Angle[] {
   return ANGLES.filter((angle) => !photos.some((photo) => photo.angle === angle));
+}
+
+export function findAnglePhoto(photos: readonly AnglePhoto[], angle: Angle): AnglePhoto | undefined {
+  return photos.find((photo) => photo.angle === angle);
 }

@@ -11,7 +11,7 @@ export interface CameraViewProps {
   /** Names the subject, such as "Left side". */
   accessibilityLabel: string;
   isTorchOn: boolean;
-  /** From 0 to 1. */
+  /** From 0, no magnification, to 1, about 2x. */
   zoom?: number;
   onReady(): void;
   onMountError(error: Error): void;

@@ -1,4 +1,6 @@
 import { DAMAGE_TYPE_LABELS } from '@/constants/labels';
+import type { DiagramBody, DiagramMark } from '@/domain/diagram/diagram-body';
+import { getPanelName } from '@/domain/diagram/panel-name';
 import type { DamageType } from '@/domain/report';
 
 interface DescribedMark {
@@ -16,4 +18,9 @@ export function describeMark({ type, panelName, isInterior }: DescribedMark): st
   if (panelName === 'roof') return `${damage} inside the vehicle`;
 
   return `${damage} inside the vehicle, near the ${panelName}`;
+}
+
+/** As `describeMark`, for an unsigned mark, whose panel name is not stored yet. */
+export function describeDraftMark(body: DiagramBody, mark: DiagramMark & { isInterior: boolean }): string {
+  return describeMark({ ...mark, panelName: getPanelName(body, mark.x, mark.y) });
 }

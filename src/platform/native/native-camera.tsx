@@ -1,22 +1,42 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Camera, CameraViewProps } from '@/platform/camera';
 import { awaitWithTimeout } from '@/utils/timeout';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
+const ANDROID_WRITE_ERROR_CODES: unknown[] = ['ERR_WRITE_IMAGE', 'E_TAKING_PICTURE_FAILED'];
+/** About 2x on common lenses. The magnification is `maximum ** zoom` on iOS and `maximum * zoom` on Android. */
+const MAX_LIBRARY_ZOOM = Platform.OS === 'ios' ? 0.16 : 0.3;
 
 export const nativeCamera: Camera = {
   hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
 };
 
+async function takePicture(camera: CameraView): Promise<string | null> {
+  try {
+    // On Android, a capture before the camera is configured never settles.
+    const picture = await awaitWithTimeout(
+      camera.takePictureAsync({ quality: 0.92 }),
+      CAPTURE_TIMEOUT_MS,
+      'takePictureAsync',
+    );
+    // iOS resolves without `uri` when the cache write fails.
+    return picture.uri || null;
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && ANDROID_WRITE_ERROR_CODES.includes(error.code))
+      return null;
+    throw error;
+  }
+}
+
 export function NativeCameraView({
   ref,
   accessibilityLabel,
   isTorchOn,
-  zoom,
+  zoom = 0,
   onReady,
   onMountError,
   onBarcodeScanned,
@@ -27,14 +47,7 @@ export function NativeCameraView({
     async takePhoto() {
       if (!cameraRef.current) throw new Error('takePhoto was called while the camera view is unmounted');
 
-      // On Android, a capture before the camera is configured never settles.
-      const picture = await awaitWithTimeout(
-        cameraRef.current.takePictureAsync({ quality: 0.92 }),
-        CAPTURE_TIMEOUT_MS,
-        'takePictureAsync',
-      );
-      // iOS resolves without `uri` when the cache write fails.
-      return picture.uri || null;
+      return takePicture(cameraRef.current);
     },
   }));
 
@@ -49,7 +62,7 @@ export function NativeCameraView({
       animateShutter={false}
       responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
-      zoom={zoom}
+      zoom={zoom * MAX_LIBRARY_ZOOM}
       onCameraReady={onReady}
       onMountError={({ message }) => onMountError(new Error(message))}
       barcodeScannerSettings={{ barcodeTypes: ['code39', 'code128', 'datamatrix', 'qr', 'pdf417'] }}

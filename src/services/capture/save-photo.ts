@@ -6,6 +6,7 @@ import { UserFacingError } from '@/domain/errors';
 import { getPhotoPath, getThumbnailPath } from '@/domain/file-paths';
 import { type Angle, type AnglePhase, getReportPhase, getThumbnailFileId } from '@/domain/report';
 import type { ResizeOptions } from '@/platform/images';
+import { cacheFileChecksums } from '@/services/files/file-checksums';
 import { storeFiles } from '@/services/files/file-store';
 import type { ServiceContext } from '@/services/service-context';
 
@@ -82,6 +83,10 @@ export async function savePhoto(
     );
 
     await deletePhotoFiles(platform.files, deletedPhotoIds);
+    void cacheFileChecksums(
+      context,
+      newFiles.map((file) => file.id),
+    );
     return photo;
   } catch (error) {
     throw error instanceof UserFacingError

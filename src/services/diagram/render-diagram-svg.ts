@@ -1,4 +1,11 @@
-import { DAMAGE_TYPE_COLORS, MARK_STYLE, MATERIAL_COLORS, OUTLINE_STYLE } from '@/constants/diagram-style';
+import {
+  DAMAGE_TYPE_COLORS,
+  MARK_STYLE,
+  MATERIAL_COLORS,
+  OUTLINE_STYLE,
+  SIDE_LABEL_FONT_SIZE,
+  SIDE_LABELS,
+} from '@/constants/diagram-style';
 import {
   DIAGRAM_HEIGHT,
   DIAGRAM_WIDTH,
@@ -26,6 +33,9 @@ export function renderDiagramSvg(body: DiagramBody, marks: readonly DiagramMark[
     ...getDiagramShapes(body).map(
       ({ pathData, material }) => `<path d="${pathData}" fill="${MATERIAL_COLORS[material]}"/>`,
     ),
+    '</g>',
+    `<g fill="${OUTLINE_STYLE.color}" font-size="${SIDE_LABEL_FONT_SIZE}" font-weight="600" text-anchor="middle">`,
+    ...SIDE_LABELS.map(({ text, x, y }) => `<text x="${x}" y="${y}">${text}</text>`),
     '</g>',
     `<g font-size="${MARK_STYLE.fontSize}" font-weight="700" text-anchor="middle">`,
     ...marks.map(renderMark),

@@ -1,0 +1,76 @@
+import IconCamera from '@tabler/icons-react-native/IconCamera';
+import IconCar from '@tabler/icons-react-native/IconCar';
+import IconListCheck from '@tabler/icons-react-native/IconListCheck';
+import type { ReactElement } from 'react';
+
+import { VehicleDiagram } from '@/components/diagram/vehicle-diagram';
+import { ScrollBody } from '@/components/layouts/scroll-body';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import type { Checklist, WizardStep } from '@/domain/report';
+import type { OpenCheckIn } from '@/services/capture/load-check-in';
+import { describeChecklist } from '@/utils/describe-checklist';
+import { formatCount } from '@/utils/format-text';
+
+import { SigningButtons } from './signing-buttons';
+import { StepLayout } from './step-layout';
+
+interface ReviewStepProps {
+  checkIn: OpenCheckIn;
+  onOpenStep(step: WizardStep): unknown;
+}
+
+function summarizeChecklist(checklist: Checklist): string {
+  return describeChecklist(checklist)
+    .map(({ label, value }) => `${label}: ${value}`)
+    .join('\n');
+}
+
+/** The detailer's last look before the check-in is signed. */
+export function ReviewStep({ checkIn, onOpenStep }: ReviewStepProps): ReactElement {
+  const { body, customerName, draft } = checkIn;
+
+  function openDiagram(): unknown {
+    return onOpenStep('diagram');
+  }
+
+  return (
+    <StepLayout title="Ready to sign" subtitle={customerName} step="review" onBack={openDiagram}>
+      <ScrollBody
+        footer={
+          <SigningButtons jobId={draft.jobId} reportId={draft.id} phase="checkIn" onBack={openDiagram} />
+        }
+      >
+        <Notice message="Signing locks the checklist, photos and marks. Tap one to change it first." />
+        <Card variant="row">
+          <ListRow
+            icon={IconListCheck}
+            title="Checklist"
+            subtitle={summarizeChecklist(draft.checklist)}
+            size="large"
+            onPress={() => onOpenStep('checklist')}
+          />
+          <Divider />
+          <ListRow
+            icon={IconCamera}
+            title="Photos"
+            subtitle={`${formatCount(draft.photos.in.length, 'angle')} saved`}
+            size="large"
+            onPress={() => onOpenStep('angles')}
+          />
+          <Divider />
+          <ListRow
+            icon={IconCar}
+            title="Damage"
+            subtitle={draft.marks.length > 0 ? formatCount(draft.marks.length, 'mark') : 'None marked'}
+            size="large"
+            onPress={openDiagram}
+          />
+          <VehicleDiagram body={body} marks={draft.marks} />
+        </Card>
+      </ScrollBody>
+    </StepLayout>
+  );
+}
