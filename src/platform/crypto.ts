@@ -1,3 +1,6 @@
+/** The nonce and the tag that `encryptBytes` adds. */
+export const SEAL_OVERHEAD_BYTES = 28;
+
 export interface Crypto {
   createUuid(): string;
   getRandomBytes(byteCount: number): Uint8Array;

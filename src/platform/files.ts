@@ -1,5 +1,9 @@
+/** A directory in the cache, which is emptied at launch. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
 export interface FileRangeReader {
   byteSize: number;
+  /** Returns fewer than `length` bytes at the end of the file. */
   readRange(offset: number, length: number): Promise<Uint8Array>;
   close(): Promise<void>;
 }

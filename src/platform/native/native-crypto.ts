@@ -9,9 +9,7 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
-import type { Crypto } from '@/platform/crypto';
-
-const NONCE_AND_TAG_BYTES = 28;
+import { type Crypto, SEAL_OVERHEAD_BYTES } from '@/platform/crypto';
 
 export const nativeCrypto: Crypto = {
   createUuid: () => randomUUID(),
@@ -38,6 +36,6 @@ export const nativeCrypto: Crypto = {
     });
 
     // Some Android devices append zero bytes to the plaintext.
-    return plaintext.subarray(0, sealedBytes.length - NONCE_AND_TAG_BYTES);
+    return plaintext.subarray(0, sealedBytes.length - SEAL_OVERHEAD_BYTES);
   },
 };

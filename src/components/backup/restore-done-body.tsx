@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ScrollBody } from '@/components/layouts/scroll-body';
+import { Button } from '@/components/ui/button';
+import type { MergeResult } from '@/services/archive/merge-archive';
+import type { ArchivePreview } from '@/services/backup/restore-session';
+
+import { ArchiveContentsCard } from './archive-contents-card';
+import { OutcomeCard } from './outcome-card';
+
+interface RestoreDoneBodyProps {
+  preview: ArchivePreview;
+  result: MergeResult;
+  onDone(): void;
+}
+
+export function RestoreDoneBody({ preview, result, onDone }: RestoreDoneBodyProps): ReactElement {
+  return (
+    <ScrollBody footer={<Button label="Done" onPress={onDone} />}>
+      <OutcomeCard
+        title={preview.kind === 'backup' ? 'Backup restored' : 'Changes added'}
+        message={
+          result.writtenCount > 0
+            ? 'The file is now combined with the work on this device.'
+            : 'This device already had every record in the file.'
+        }
+      />
+      <ArchiveContentsCard contents={preview.contents} byteSize={preview.byteSize} />
+    </ScrollBody>
+  );
+}
