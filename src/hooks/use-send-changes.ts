@@ -1,6 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { type ChangeScope, exportChanges, getChangesSentTime, recordChangesSent } from '@/services/sync/send-changes';
+import {
+  type ChangeScope,
+  exportChanges,
+  getChangesSentTime,
+  recordChangesSent,
+} from '@/services/sync/send-changes';
 import { chooseOption, confirmAction } from '@/stores/dialog-store';
 import { formatDateTime } from '@/utils/format-date';
 
@@ -15,14 +20,15 @@ export function useChangesSentTimeQuery(): UseQueryResult<number | null> {
   return useServiceQuery(['changesSentTime'], ({ database }) => getChangesSentTime(database));
 }
 
-async function chooseScope(lastSentAt: number | null): Promise<ChangeScope | null> {
-  if (lastSentAt === null) return 'unsent';
-
+function chooseScope(lastSentAt: number | null): Promise<ChangeScope | null> {
   return chooseOption({
     title: 'What should be sent?',
-    message: `You last sent changes on ${formatDateTime(lastSentAt)}.`,
+    message:
+      lastSentAt === null
+        ? 'Send everything if the other device has none of your work yet.'
+        : `You last sent changes on ${formatDateTime(lastSentAt)}.`,
     options: [
-      { label: 'What’s new since then', value: 'unsent', variant: 'primary' },
+      { label: 'Only what’s new', value: 'unsent', variant: 'primary' },
       { label: 'Everything', value: 'everything', variant: 'outline' },
     ],
   });

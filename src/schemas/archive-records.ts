@@ -5,7 +5,14 @@ import { PAYMENT_METHODS } from '@/domain/invoice';
 import { JOB_STATUSES } from '@/domain/job';
 import { LINE_KINDS } from '@/domain/pricing';
 import { QUOTE_STATUSES } from '@/domain/quote';
-import { ANGLES, DAMAGE_TYPES, PHOTO_PHASES, REPORT_PHASES, WIZARD_STEPS } from '@/domain/report';
+import {
+  ANGLES,
+  DAMAGE_TYPES,
+  getThumbnailFileId,
+  PHOTO_PHASES,
+  REPORT_PHASES,
+  WIZARD_STEPS,
+} from '@/domain/report';
 import { VEHICLE_SIZES } from '@/domain/vehicle';
 
 import { settingsSchema } from './settings';
@@ -58,7 +65,9 @@ function hasOwnPath(file: { id: string; path: string }): boolean {
   const pathId = getPathId(file.path);
   if (pathId === undefined) return false;
 
-  return file.path === getThumbnailPath(pathId) || isPathOfFile(file.path, file.id);
+  if (file.path === getThumbnailPath(pathId)) return file.id === getThumbnailFileId(pathId);
+
+  return isPathOfFile(file.path, file.id);
 }
 
 function isValidSetting(setting: { id: string; value: string }): boolean {

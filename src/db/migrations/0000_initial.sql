@@ -295,3 +295,22 @@ CREATE TABLE `settings` (
 	`deleted_at` integer,
 	`value` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `record_changes` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`changed_at` integer NOT NULL,
+	`source` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `record_changes_record` ON `record_changes` (`record_id`,`table_name`);--> statement-breakpoint
+CREATE INDEX `record_changes_table` ON `record_changes` (`table_name`,`sequence`);--> statement-breakpoint
+CREATE INDEX `record_changes_local` ON `record_changes` (`sequence`,`changed_at`) WHERE source is null;--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`file_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`stream_id` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`first_seen_at` integer NOT NULL
+);

@@ -2,14 +2,16 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_evidence_triggers.sql';
 import m0002 from './0002_jobs_in_progress_triggers.sql';
+import m0003 from './0003_record_change_triggers.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   
-// SQL checksum: c0469b03e50ef512
+// SQL checksum: f265c7b42c97f639

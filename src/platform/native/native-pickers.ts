@@ -1,20 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { TEMPORARY_DIRECTORY } from '@/platform/files';
 import type { Pickers } from '@/platform/pickers';
 
-async function copyToCache({ uri, size }: DocumentPickerAsset): Promise<string> {
-  // The iOS picker has already made a temporary copy that the app owns.
-  if (Platform.OS === 'ios') return uri;
+import { copyExternalFile } from './copy-external-file';
+import { nativeFiles } from './native-files';
 
-  const copy = new File(Paths.cache, `picked-${randomUUID()}`);
-  await new File(uri).copy(copy);
-  if (size && copy.size !== size) throw new Error(`copied ${copy.size} of ${size} bytes from ${uri}`);
+async function copyToCache({ uri }: DocumentPickerAsset): Promise<string> {
+  const cacheUri = nativeFiles.getCacheUri(`${TEMPORARY_DIRECTORY}/${randomUUID()}`);
 
-  return copy.uri;
+  // The iOS picker has already made a copy that the app owns.
+  if (Platform.OS === 'ios') await nativeFiles.moveFile(uri, cacheUri);
+  else await copyExternalFile(uri, cacheUri);
+
+  return cacheUri;
 }
 
 export const nativePickers: Pickers = {

@@ -2,6 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Crypto } from '@/platform/crypto';
+import { TIME_SLICE_MS } from '@/services/files/time-slicer';
 
 import { ArchiveError } from './archive-error';
 import type { ArchiveTask } from './archive-task';
@@ -35,6 +36,7 @@ function deriveKey(password: string, salt: Uint8Array, cost: number, task: Archi
     r: SCRYPT_BLOCK_SIZE,
     p: SCRYPT_PARALLELISM,
     dkLen: KEY_BYTES,
+    asyncTick: TIME_SLICE_MS,
     onProgress: (fraction) => task.reportProgress('derivingKey', fraction),
   });
 }
@@ -71,15 +73,24 @@ async function parseScryptCost(crypto: Crypto, header: Uint8Array): Promise<numb
     throw new ArchiveError('truncated', `encryption header has ${header.length} bytes`);
   }
 
-  const [version = 0, cost = 0, blockSize, parallelism] = header.subarray(ENCRYPTION_MAGIC.length, SALT_OFFSET);
-  if (version > ENCRYPTION_VERSION) throw new ArchiveError('newerVersion', `encryption version is ${version}`);
+  const [version = 0, cost = 0, blockSize, parallelism] = header.subarray(
+    ENCRYPTION_MAGIC.length,
+    SALT_OFFSET,
+  );
+  if (version > ENCRYPTION_VERSION)
+    throw new ArchiveError('newerVersion', `encryption version is ${version}`);
 
   const expectedChecksum = await computeChecksum(crypto, header.subarray(0, CHECKSUM_OFFSET));
   if (bytesToHex(expectedChecksum) !== bytesToHex(header.subarray(CHECKSUM_OFFSET))) {
     throw new ArchiveError('altered', 'encryption header differs from its checksum');
   }
 
-  if (cost < 1 || cost > MAX_SCRYPT_COST || blockSize !== SCRYPT_BLOCK_SIZE || parallelism !== SCRYPT_PARALLELISM) {
+  if (
+    cost < 1 ||
+    cost > MAX_SCRYPT_COST ||
+    blockSize !== SCRYPT_BLOCK_SIZE ||
+    parallelism !== SCRYPT_PARALLELISM
+  ) {
     throw new ArchiveError('altered', `unsupported scrypt cost ${cost}, r ${blockSize}, p ${parallelism}`);
   }
   return cost;
@@ -92,7 +103,8 @@ export async function unlockArchiveKey(
   task: ArchiveTask,
 ): Promise<ArchiveKey> {
   const cost = await parseScryptCost(crypto, header);
-  if (password === null) throw new ArchiveError('passwordRequired', 'password is null for an encrypted archive');
+  if (password === null)
+    throw new ArchiveError('passwordRequired', 'password is null for an encrypted archive');
 
   const key = await deriveKey(password, header.subarray(SALT_OFFSET, KEY_CHECK_OFFSET), cost, task);
   const keyCheck = header.subarray(KEY_CHECK_OFFSET, CHECKSUM_OFFSET);

@@ -7,7 +7,7 @@ import {
   writeMergedRecords,
 } from '@/db/repositories/merge-repository';
 import { type ReportSnapshot, reportSnapshots } from '@/db/schema/evidence-tables';
-import { files } from '@/db/schema/file-tables';
+import { files, type StoredFile } from '@/db/schema/file-tables';
 import { SYNCED_TABLES } from '@/db/synced-tables';
 import type { ArchiveRecord, SyncedTableName } from '@/schemas/archive-records';
 import { listSnapshotFiles } from '@/services/evidence/snapshot-validation';
@@ -24,9 +24,37 @@ interface MergedRecords {
 
 const INSERT_ONLY_TABLE_NAMES: readonly SyncedTableName[] = ['report_snapshots', 'addenda'];
 
+/** Returns the local records of `incomingFiles` by ID. Throws when one differs: a file's content never changes. */
+export async function getMatchingLocalFiles(
+  database: Database,
+  incomingFiles: StoredFile[],
+): Promise<Map<string, StoredFile>> {
+  const localFiles = await getRecordsById(
+    database,
+    files,
+    incomingFiles.map((file) => file.id),
+  );
+
+  for (const { id, path, sha256, byteSize } of incomingFiles) {
+    const localFile = localFiles.get(id);
+    if (
+      localFile &&
+      (localFile.path !== path || localFile.sha256 !== sha256 || localFile.byteSize !== byteSize)
+    ) {
+      throw new ArchiveError('altered', `file ${id} differs from the local record with that id`);
+    }
+  }
+
+  return localFiles;
+}
+
 async function hasSignedFiles(transaction: Database, snapshot: ReportSnapshot): Promise<boolean> {
   const signedFiles = listSnapshotFiles(snapshot);
-  const localFiles = await getRecordsById(transaction, files, signedFiles.map((file) => file.id));
+  const localFiles = await getRecordsById(
+    transaction,
+    files,
+    signedFiles.map((file) => file.id),
+  );
 
   for (const { id, sha256 } of signedFiles) {
     const localFile = localFiles.get(id);
@@ -53,7 +81,8 @@ async function writeSnapshots(transaction: Database, snapshots: ReportSnapshot[]
   const writtenSnapshots: ReportSnapshot[] = [];
 
   for (const snapshot of snapshots) {
-    if (!(await hasCheckIn(transaction, snapshot)) || !(await hasSignedFiles(transaction, snapshot))) continue;
+    if (!(await hasCheckIn(transaction, snapshot)) || !(await hasSignedFiles(transaction, snapshot)))
+      continue;
 
     await writeMergedRecords(transaction, reportSnapshots, [snapshot]);
     writtenSnapshots.push(snapshot);
@@ -70,12 +99,18 @@ export async function mergeRecords(
 ): Promise<MergedRecords> {
   const table = SYNCED_TABLES[tableName];
   const isInsertOnly = INSERT_ONLY_TABLE_NAMES.includes(tableName);
-  const localRevisions = await getRevisionsById(transaction, table, records.map((record) => record.id));
+  const localRevisions = await getRevisionsById(
+    transaction,
+    table,
+    records.map((record) => record.id),
+  );
 
   const newerRecords = records.filter(({ id, revision }) => {
     const localRevision = localRevisions.get(id);
     return localRevision === undefined || (!isInsertOnly && revision > localRevision);
   });
+
+  if (tableName === 'files') await getMatchingLocalFiles(transaction, records as StoredFile[]);
 
   let writtenRecords = await filterRecordsWithParents(transaction, table, newerRecords);
   if (tableName === 'report_snapshots') {

@@ -25,6 +25,10 @@ export class StagingArea {
     private readonly directoryUri: string,
   ) {}
 
+  async hasFile(path: string): Promise<boolean> {
+    return (await this.files.getByteSize(`${this.directoryUri}/${path}`)) !== null;
+  }
+
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     await this.files.writeBytes(`${this.directoryUri}/${path}`, bytes).catch(throwStorageFull);
   }

@@ -1,8 +1,8 @@
 import type { ZodType } from 'zod';
 
 import type { Database } from '@/db/database';
-import { getRecordsById, listSnapshotsOfPhoto } from '@/db/repositories/merge-repository';
-import { files, type StoredFile } from '@/db/schema/file-tables';
+import { listSnapshotsOfPhoto } from '@/db/repositories/merge-repository';
+import type { StoredFile } from '@/db/schema/file-tables';
 import type { Crypto } from '@/platform/crypto';
 import type { ManifestChunk } from '@/schemas/archive-manifest';
 import {
@@ -20,6 +20,7 @@ import { ArchiveError } from './archive-error';
 import { MANIFEST_ENTRY_NAME } from './archive-layout';
 import { readIntactFile } from './archive-storage';
 import type { ArchiveTask } from './archive-task';
+import { getMatchingLocalFiles } from './merge-records';
 import { type OpenArchive, parseEntryJson } from './open-archive';
 import type { StagedFile, StagingArea } from './staging-area';
 import { createEntryIterator, readZipEntry, type ZipEntry } from './zip-reader';
@@ -34,7 +35,11 @@ export function splitJsonLines(bytes: Uint8Array): string[] {
   return new TextDecoder().decode(bytes).trimEnd().split('\n');
 }
 
-async function parseRecords(crypto: Crypto, chunk: ManifestChunk, bytes: Uint8Array): Promise<ArchiveRecord[]> {
+async function parseRecords(
+  crypto: Crypto,
+  chunk: ManifestChunk,
+  bytes: Uint8Array,
+): Promise<ArchiveRecord[]> {
   const schema: ZodType<ArchiveRecord> = RECORD_SCHEMAS[chunk.tableName];
   const records = splitJsonLines(bytes).map((line) => parseEntryJson(schema, line, chunk.name));
 
@@ -63,14 +68,6 @@ async function isFileNeeded(database: Database, file: StoredFile): Promise<boole
   return snapshots.flatMap(listSnapshotFiles).some(({ id }) => id === photoId);
 }
 
-function assertSameContent(file: StoredFile, localFile: StoredFile | undefined): void {
-  if (!localFile) return;
-
-  if (localFile.path !== file.path || localFile.sha256 !== file.sha256 || localFile.byteSize !== file.byteSize) {
-    throw new ArchiveError('altered', `file ${file.id} differs from the local record with that id`);
-  }
-}
-
 /** Checks every record and hash of `archive`, and stages the files that this device lacks. Changes no data. */
 export async function verifyArchive(
   { database, platform }: ServiceContext,
@@ -89,7 +86,10 @@ export async function verifyArchive(
     await task.yieldIfDue();
 
     const bytes = await readZipEntry(source, entry);
-    if (bytes.length !== expected.byteSize || (await computeSha256Hex(platform.crypto, bytes)) !== expected.sha256) {
+    if (
+      bytes.length !== expected.byteSize ||
+      (await computeSha256Hex(platform.crypto, bytes)) !== expected.sha256
+    ) {
       throw new ArchiveError('altered', `entry ${entry.name} differs from sha256 ${expected.sha256}`);
     }
 
@@ -97,9 +97,7 @@ export async function verifyArchive(
   }
 
   async function stageFiles(records: StoredFile[], entryCount: number): Promise<void> {
-    const localFiles = await getRecordsById(database, files, records.map((file) => file.id));
-    for (const file of records) assertSameContent(file, localFiles.get(file.id));
-
+    const localFiles = await getMatchingLocalFiles(database, records);
     const omittedFiles = new Map(records.map((file) => [file.path, file]));
     const batch: StagedFile[] = [];
 
@@ -113,6 +111,9 @@ export async function verifyArchive(
       const isNewRecord = !localFiles.has(file.id);
       if (!isNewRecord && (await readIntactFile(platform, file))) continue;
 
+      // A record that changed during the export appears twice.
+      if (await stagingArea.hasFile(file.path)) continue;
+
       await stagingArea.writeFile(file.path, bytes);
       batch.push({ fileId: file.id, path: file.path, crc32: entry.crc32, isNewRecord });
     }
@@ -120,7 +121,9 @@ export async function verifyArchive(
 
     for (const file of omittedFiles.values()) {
       const isReturnable =
-        localFiles.has(file.id) && (await isFileNeeded(database, file)) && (await readIntactFile(platform, file));
+        localFiles.has(file.id) &&
+        (await isFileNeeded(database, file)) &&
+        (await readIntactFile(platform, file));
       if (isReturnable) verified.returnableFileIds.add(file.id);
     }
   }

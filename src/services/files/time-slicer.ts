@@ -1,6 +1,6 @@
 import type { Clock } from '@/platform/clock';
 
-const TIME_SLICE_MS = 40;
+export const TIME_SLICE_MS = 40;
 
 /**
  * Returns a function to await inside a long loop. Once per time slice it yields to the event loop,
