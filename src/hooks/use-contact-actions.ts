@@ -1,3 +1,4 @@
+import { buildTelUrl } from '@/domain/dial-string';
 import { UserFacingError } from '@/domain/errors';
 import type { TextMessage } from '@/platform/messaging';
 import { type SendResult, sendText } from '@/services/messaging/send-message';
@@ -12,14 +13,10 @@ export function useOpenMap(): ServiceMutation<string> {
 }
 
 export function useCallPhone(): ServiceMutation<string> {
-  return useServiceMutation(
-    ({ platform }, phone: string) => {
-      // An extension follows a pause, so that its digits are not dialed as part of the number.
-      const dialString = phone.replace(/ext\.?|x|#/i, ',').replace(/[^\d+,]/g, '');
-      return platform.linking.openUrl(`tel:${dialString}`);
-    },
-    { errorMessage: 'This device can’t make calls.', isReadOnly: true },
-  );
+  return useServiceMutation(({ platform }, phone: string) => platform.linking.openUrl(buildTelUrl(phone)), {
+    errorMessage: 'This device can’t make calls.',
+    isReadOnly: true,
+  });
 }
 
 /** Opens an empty text to a phone number. */

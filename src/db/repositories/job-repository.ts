@@ -14,11 +14,9 @@ import { type Job, jobEvents, type JobLine, jobLines, jobs } from '@/db/schema/j
 import { deriveId } from '@/domain/derive-id';
 import type { JobStatus } from '@/domain/job';
 import type { Line } from '@/domain/pricing';
+import type { EditedLine } from '@/domain/service-selection';
 
 export type JobInput = Omit<NewRecord<typeof jobs>, 'createdAt'> & { lines: readonly Line[] };
-
-/** `id` names the stored row that the line was edited from. */
-export type JobLineInput = Line & { id?: string | null };
 
 function toLineFields(
   { kind, label, cents, catalogItemId }: Line,
@@ -59,7 +57,7 @@ export function replaceJobLines(
   database: Database,
   jobId: string,
   storedLines: readonly JobLine[],
-  lines: readonly JobLineInput[],
+  lines: readonly EditedLine[],
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const removedLines = storedLines.filter((storedLine) => !lines.some(({ id }) => id === storedLine.id));

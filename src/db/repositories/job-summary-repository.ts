@@ -40,15 +40,16 @@ interface JobSelection {
   page?: Page;
 }
 
-/** Matches jobs that are not deleted, and deleted ones that received a signature or payment on another device. */
-export const IS_JOB_VISIBLE: SQL = sql`(
-  ${isNotDeleted(jobs)}
-  or exists (select 1 from ${reportSnapshots} where ${eq(reportSnapshots.jobId, jobs.id)})
+const HAS_SIGNATURE_OR_PAYMENT = sql`(
+  exists (select 1 from ${reportSnapshots} where ${eq(reportSnapshots.jobId, jobs.id)})
   or exists (
     select 1 from ${invoices} join ${payments} on ${eq(payments.invoiceId, invoices.id)}
     where ${eq(invoices.jobId, jobs.id)} and ${isNotDeleted(payments)}
   )
 )`;
+
+/** Matches jobs that are not deleted, and deleted ones that received a signature or payment on another device. */
+export const IS_JOB_VISIBLE: SQL = sql`(${isNotDeleted(jobs)} or ${HAS_SIGNATURE_OR_PAYMENT})`;
 
 /** Loads the selected jobs in four statements, whatever their number. */
 export async function listJobSummaries(
@@ -125,25 +126,43 @@ export function listJobsStartingBetween(
   });
 }
 
+function overlapsRange({ startAt, endAt }: TimeRange): SQL | undefined {
+  // The lower bound on `jobs.startAt` keeps the index scan independent of the history's length.
+  return and(
+    gt(jobs.startAt, startAt - MAX_JOB_DURATION_MS),
+    lt(jobs.startAt, endAt),
+    gt(jobs.endAt, startAt),
+  );
+}
+
 /** Returns the jobs that are not cancelled and occupy any part of `range`. */
 export async function listJobsOverlapping(database: Database, range: TimeRange): Promise<JobSummary[]> {
   const overlappingJobs = await listJobSummaries(database, {
-    condition: and(
-      // The lower bound keeps the index scan independent of the history's length.
-      gt(jobs.startAt, range.startAt - MAX_JOB_DURATION_MS),
-      lt(jobs.startAt, range.endAt),
-      gt(jobs.endAt, range.startAt),
-      IS_JOB_VISIBLE,
-    ),
+    condition: and(overlapsRange(range), IS_JOB_VISIBLE),
   });
 
   return overlappingJobs.filter((job) => job.status !== 'cancelled');
 }
 
-export function listJobsInProgress(database: Database): Promise<JobSummary[]> {
-  return listJobSummaries(database, {
-    condition: and(inArray(jobs.id, database.orm.select().from(jobsInProgress)), IS_JOB_VISIBLE),
-  });
+/** Returns the jobs that occupy any part of `range`, whatever their status, and all jobs in progress. */
+export function listAgendaJobs(database: Database, range: TimeRange): Promise<JobSummary[]> {
+  const { orm } = database;
+  const jobIds = orm
+    .select({ jobId: jobs.id })
+    .from(jobs)
+    .where(overlapsRange(range))
+    .unionAll(orm.select().from(jobsInProgress));
+
+  return listJobSummaries(database, { condition: and(inArray(jobs.id, jobIds), IS_JOB_VISIBLE) });
+}
+
+export async function isJobDeletable({ orm }: Database, jobId: string): Promise<boolean> {
+  const retainedJobs = await orm
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.id, jobId), HAS_SIGNATURE_OR_PAYMENT));
+
+  return retainedJobs.length === 0;
 }
 
 /** Returns the jobs of a customer or a vehicle, newest first. */

@@ -35,6 +35,8 @@ export function NativeDateTimePicker({
       value={new Date(timestamp)}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
+      // Android reports a dialog that failed to open only through onError.
+      onError={handleDismiss}
     />
   );
 }

@@ -3,6 +3,7 @@ import * as MailComposer from 'expo-mail-composer';
 import * as Sms from 'expo-sms';
 import { Platform } from 'react-native';
 
+import { splitDialString } from '@/domain/dial-string';
 import type { Messaging } from '@/platform/messaging';
 import type { OutgoingFile } from '@/platform/sharing';
 
@@ -17,7 +18,9 @@ export const nativeMessaging: Messaging = {
 
     try {
       const options = attachment && { attachments: toSmsAttachment(attachment) };
-      return (await Sms.sendSMSAsync(phone ? [phone] : [], body, options)).result;
+      // Android puts the recipient into an smsto: URI unescaped, and would read an extension as more digits.
+      const { number } = splitDialString(phone);
+      return (await Sms.sendSMSAsync(number ? [number] : [], body, options)).result;
     } catch {
       // Android rejects without a default SMS app; iOS rejects when it cannot attach the file or send.
       return 'unavailable';

@@ -4,7 +4,9 @@ import { Share } from 'react-native';
 
 import type { Sharing } from '@/platform/sharing';
 
-// An overlapping call rejects on Android and can crash on iPad.
+const SHEET_OPEN_DELAY_MS = 1000;
+
+// An overlapping shareAsync call rejects on Android and can crash on iPad.
 const shareMutex = new Mutex();
 
 export const nativeSharing: Sharing = {
@@ -12,6 +14,9 @@ export const nativeSharing: Sharing = {
     shareMutex.runExclusive(() => shareAsync(uri, { mimeType, dialogTitle: fileName })),
 
   async shareText(text) {
-    await shareMutex.runExclusive(() => Share.share({ message: text }));
+    // On iOS, Share.share never settles when the user picks an app and then cancels there.
+    const sheetOpened = new Promise<void>((resolve) => setTimeout(resolve, SHEET_OPEN_DELAY_MS));
+
+    await Promise.race([Share.share({ message: text }), sheetOpened]);
   },
 };

@@ -1,7 +1,8 @@
 import type { Database } from '@/db/database';
-import { type JobLineInput, replaceJobLines } from '@/db/repositories/job-repository';
+import { replaceJobLines } from '@/db/repositories/job-repository';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import type { Line } from '@/domain/pricing';
+import type { EditedLine } from '@/domain/service-selection';
 
 function isEditableLine(line: Line): boolean {
   return line.kind !== 'credit';
@@ -14,7 +15,7 @@ function isEditableLine(line: Line): boolean {
 export function updateJobLines(
   database: Database,
   jobId: string,
-  lines: readonly JobLineInput[],
+  lines: readonly EditedLine[],
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const job = await getJobSummary(transaction, jobId);

@@ -1,0 +1,114 @@
+import IconMapPin from '@tabler/icons-react-native/IconMapPin';
+import IconMessage from '@tabler/icons-react-native/IconMessage';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { VEHICLE_SIZE_ICONS } from '@/components/customers/vehicle-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/flex';
+import { Icon } from '@/components/ui/icon';
+import { StoredImage } from '@/components/ui/stored-image';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { getThumbnailPath } from '@/domain/file-paths';
+import { isJobUpcoming } from '@/domain/job';
+import { toLocalDate } from '@/domain/local-date';
+import { useCallPhone, useOpenMap, useOpenTextComposer } from '@/hooks/use-contact-actions';
+import { useNow } from '@/hooks/use-now';
+import { useRootNavigation } from '@/navigation/use-root-navigation';
+import type { JobWithReports } from '@/services/jobs/job-overview';
+import { RADIUS, SPACING } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/use-theme';
+import { formatJobTime } from '@/utils/format-job-time';
+import { formatVehicleName, joinDetails } from '@/utils/format-text';
+
+import { OnMyWayButton } from './on-my-way-button';
+
+const COVER_SIZE = 64;
+
+export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const now = useNow();
+  const callPhone = useCallPhone();
+  const openTextComposer = useOpenTextComposer();
+  const openMap = useOpenMap();
+
+  const { customer, vehicle, address } = job;
+  const coverPhotoId = job.reports.findLast((report) => report.coverPhotoId !== null)?.coverPhotoId;
+  const detailLines = [
+    joinDetails([formatVehicleName(vehicle), vehicle.color]),
+    formatJobTime(job, now),
+    address,
+  ].filter(Boolean);
+  const isUpcomingToday = isJobUpcoming(job.status) && toLocalDate(job.startAt) === toLocalDate(now);
+
+  return (
+    <Card>
+      <Touchable
+        accessibilityLabel={customer.name}
+        accessibilityHint={joinDetails(detailLines)}
+        onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+        style={styles.customerRow}
+      >
+        {coverPhotoId ? (
+          <StoredImage path={getThumbnailPath(coverPhotoId)} style={styles.cover} />
+        ) : (
+          <View style={[styles.cover, styles.coverPlaceholder]}>
+            <Icon icon={VEHICLE_SIZE_ICONS[vehicle.size]} size={32} color="primaryText" />
+          </View>
+        )}
+        <Column fill>
+          <Text size="lg" weight="bold">
+            {customer.name}
+          </Text>
+          {detailLines.map((line, index) => (
+            <Text key={index} size="sm" color="secondaryText">
+              {line}
+            </Text>
+          ))}
+        </Column>
+      </Touchable>
+      {(customer.phone !== '' || address !== '') && (
+        <Row align="stretch">
+          {customer.phone !== '' && (
+            <>
+              <Button
+                label="Call"
+                icon={IconPhone}
+                variant="outline"
+                fill
+                onPress={() => callPhone.run(customer.phone)}
+              />
+              <Button
+                label="Text"
+                icon={IconMessage}
+                variant="outline"
+                fill
+                onPress={() => openTextComposer.run(customer.phone)}
+              />
+            </>
+          )}
+          {address !== '' && (
+            <Button
+              label="Map"
+              icon={IconMapPin}
+              variant="outline"
+              fill
+              onPress={() => openMap.run(address)}
+            />
+          )}
+        </Row>
+      )}
+      {isUpcomingToday && <OnMyWayButton jobId={job.id} />}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  customerRow: { flexDirection: 'row', gap: SPACING.md },
+  cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: RADIUS.control },
+  coverPlaceholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryTint },
+}));

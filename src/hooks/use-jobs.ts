@@ -1,0 +1,78 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { setReturnInterval } from '@/db/repositories/customer-repository';
+import {
+  getJobSummary,
+  type JobSummary,
+  listJobsOverlapping,
+} from '@/db/repositories/job-summary-repository';
+import { type Catalog, getCatalog } from '@/db/repositories/catalog-repository';
+import type { TimeRange } from '@/domain/job-time';
+import type { EditedLine } from '@/domain/service-selection';
+import type { JobDetails } from '@/schemas/job-details';
+import { cancelJob, type DepositChoice } from '@/services/jobs/cancel-job';
+import { completeJob } from '@/services/jobs/complete-job';
+import { type DayAgenda, loadDayAgenda } from '@/services/jobs/day-agenda';
+import { deleteJob } from '@/services/jobs/delete-job';
+import { type JobOverview, loadJobOverview } from '@/services/jobs/job-overview';
+import { rescheduleJob, type RescheduleResult } from '@/services/jobs/reschedule-job';
+import { updateJobDetails } from '@/services/jobs/update-job-details';
+import { updateJobLines } from '@/services/jobs/update-job-lines';
+
+import { type ServiceMutation, useServiceMutation } from './use-service-mutation';
+import { useServiceQuery } from './use-service-query';
+
+export function useDayAgendaQuery(localDate: string): UseQueryResult<DayAgenda> {
+  return useServiceQuery(['dayAgenda', localDate], ({ database }) => loadDayAgenda(database, localDate));
+}
+
+export function useJobOverviewQuery(jobId: string): UseQueryResult<JobOverview | null> {
+  return useServiceQuery(['jobOverview', jobId], ({ database }) => loadJobOverview(database, jobId));
+}
+
+export function useJobSummaryQuery(jobId: string): UseQueryResult<JobSummary> {
+  return useServiceQuery(['jobSummary', jobId], ({ database }) => getJobSummary(database, jobId));
+}
+
+export function useJobWithCatalogQuery(jobId: string): UseQueryResult<{ job: JobSummary; catalog: Catalog }> {
+  return useServiceQuery(['jobWithCatalog', jobId], async ({ database }) => ({
+    job: await getJobSummary(database, jobId),
+    catalog: await getCatalog(database),
+  }));
+}
+
+export function useOverlappingJobsQuery(range: TimeRange): UseQueryResult<JobSummary[]> {
+  return useServiceQuery(['overlappingJobs', range], ({ database }) => listJobsOverlapping(database, range), {
+    keepsPreviousData: true,
+  });
+}
+
+export function useRescheduleJob(jobId: string): ServiceMutation<number, RescheduleResult> {
+  return useServiceMutation(({ database }, startAt: number) => rescheduleJob(database, jobId, startAt));
+}
+
+export function useUpdateJobDetails(jobId: string): ServiceMutation<JobDetails> {
+  return useServiceMutation(({ database }, details: JobDetails) =>
+    updateJobDetails(database, jobId, details),
+  );
+}
+
+export function useUpdateJobLines(jobId: string): ServiceMutation<EditedLine[]> {
+  return useServiceMutation(({ database }, lines: EditedLine[]) => updateJobLines(database, jobId, lines));
+}
+
+export function useCompleteJob(jobId: string): ServiceMutation {
+  return useServiceMutation(({ database }) => completeJob(database, jobId));
+}
+
+export function useCancelJob(jobId: string): ServiceMutation<DepositChoice> {
+  return useServiceMutation(({ database }, choice: DepositChoice) => cancelJob(database, jobId, choice));
+}
+
+export function useDeleteJob(jobId: string): ServiceMutation {
+  return useServiceMutation(({ database }) => deleteJob(database, jobId));
+}
+
+export function useSetReturnInterval(customerId: string): ServiceMutation<number> {
+  return useServiceMutation(({ database }, days: number) => setReturnInterval(database, customerId, days));
+}

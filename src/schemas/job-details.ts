@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { MAX_JOB_DURATION_MINUTES } from '@/domain/job-time';
+
+import { MAX_ADDRESS_LENGTH } from './customer-form';
+import { createTextField, MAX_NOTE_LENGTH } from './fields';
+
+export const jobDetailsSchema = z.object({
+  address: createTextField(MAX_ADDRESS_LENGTH),
+  durationMinutes: z.int().min(1).max(MAX_JOB_DURATION_MINUTES, 'A job can last up to 7 days'),
+  notes: createTextField(MAX_NOTE_LENGTH),
+});
+
+export type JobDetails = z.infer<typeof jobDetailsSchema>;

@@ -1,0 +1,81 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+
+import type { Database } from '@/db/database';
+import { countQuoteBookings, insertJob } from '@/db/repositories/job-repository';
+import { getQuoteSummary, setQuoteStatus } from '@/db/repositories/quote-repository';
+import { getSettings } from '@/db/repositories/settings-repository';
+import { getVehicle } from '@/db/repositories/vehicle-repository';
+import type { Job } from '@/db/schema/job-tables';
+import { deriveId } from '@/domain/derive-id';
+import { UserFacingError } from '@/domain/errors';
+import { createTimeRange } from '@/domain/job-time';
+import type { Line } from '@/domain/pricing';
+import { isQuoteApproved } from '@/domain/quote';
+import type { JobDetails } from '@/schemas/job-details';
+
+export interface JobBooking extends JobDetails {
+  vehicleId: string;
+  lines: readonly Line[];
+  startAt: number | 'now';
+}
+
+export interface QuoteBooking extends JobDetails {
+  quoteId: string;
+  startAt: number;
+}
+
+/** Books a job that has no quote, at the current tax rate. */
+export function bookJob(
+  database: Database,
+  { startAt, durationMinutes, ...fields }: JobBooking,
+): Promise<Job> {
+  return database.runTransaction(async (transaction) => {
+    const { customerId } = await getVehicle(transaction, fields.vehicleId);
+    const { taxRateMilliPercent } = await getSettings(transaction);
+    const resolvedStartAt = startAt === 'now' ? startOfMinute(transaction.getNow()).getTime() : startAt;
+
+    return insertJob(transaction, {
+      ...fields,
+      ...createTimeRange(resolvedStartAt, durationMinutes),
+      quoteId: null,
+      customerId,
+      taxRateMilliPercent,
+    });
+  });
+}
+
+/** Books an approved quote with copies of its lines and tax rate, and marks it booked. */
+export function bookQuote(
+  database: Database,
+  { startAt, durationMinutes, ...fields }: QuoteBooking,
+): Promise<Job> {
+  return database.runTransaction(async (transaction) => {
+    const quote = await getQuoteSummary(transaction, fields.quoteId);
+    if (quote.jobId !== null) {
+      throw new UserFacingError(
+        `quote ${quote.id} already has job ${quote.jobId}`,
+        'This quote is already booked.',
+      );
+    }
+    if (!isQuoteApproved(quote.status)) {
+      throw new UserFacingError(
+        `quote ${quote.id} has status ${quote.status}, expected approved`,
+        'This quote needs to be approved before you book it.',
+      );
+    }
+
+    const bookingCount = await countQuoteBookings(transaction, quote.id);
+    await setQuoteStatus(transaction, quote.id, 'booked');
+
+    return insertJob(transaction, {
+      ...fields,
+      ...createTimeRange(startAt, durationMinutes),
+      // Derived, so that two devices that book one quote while offline create the same job.
+      id: deriveId(quote.id, `job-${bookingCount}`),
+      customerId: quote.customerId,
+      vehicleId: quote.vehicleId,
+      taxRateMilliPercent: quote.taxRateMilliPercent,
+      lines: quote.lines,
+    });
+  });
+}

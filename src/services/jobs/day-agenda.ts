@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import type { Database } from '@/db/database';
+import { listAgendaJobs } from '@/db/repositories/job-summary-repository';
+import { listJobReports } from '@/db/repositories/report-summary-repository';
+import { isJobOpen, isJobUpcoming } from '@/domain/job';
+import { parseLocalDate } from '@/domain/local-date';
+import { groupByKey } from '@/utils/collections';
+
+import type { JobWithReports } from './job-overview';
+
+export interface DayAgenda {
+  /** In time order. */
+  jobs: JobWithReports[];
+  /** The sum of the totals of `jobs`. */
+  expectedCents: number;
+  /** The first job that has not started. */
+  nextJobId: string | null;
+  /** The job with the screen's primary action: the latest one in progress, otherwise the next one. */
+  primaryJobId: string | null;
+}
+
+/** Loads the jobs of `localDate`, with open jobs that run into it and jobs of any day that are in progress. */
+export async function loadDayAgenda(database: Database, localDate: string): Promise<DayAgenda> {
+  const startAt = parseLocalDate(localDate);
+  const endAt = startOfDay(addDays(startAt, 1)).getTime();
+
+  const agendaJobs = await listAgendaJobs(database, { startAt, endAt });
+  const jobs = agendaJobs.filter(
+    (job) => isJobOpen(job.status) || (job.status === 'completed' && job.startAt >= startAt),
+  );
+  const reports = await listJobReports(
+    database,
+    jobs.map((job) => job.id),
+  );
+  const reportsByJobId = groupByKey(reports, (report) => report.jobId);
+  const nextJobId = jobs.find((job) => isJobUpcoming(job.status))?.id ?? null;
+
+  return {
+    jobs: jobs.map((job) => ({ ...job, reports: reportsByJobId.get(job.id) ?? [] })),
+    expectedCents: jobs.reduce((totalCents, job) => totalCents + job.totals.totalCents, 0),
+    nextJobId,
+    primaryJobId: jobs.findLast((job) => job.status === 'inProgress')?.id ?? nextJobId,
+  };
+}
