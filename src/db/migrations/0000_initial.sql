@@ -1,3 +1,13 @@
+CREATE TABLE `calendar_links` (
+	`job_id` text PRIMARY KEY NOT NULL,
+	`calendar_id` text NOT NULL,
+	`event_id` text NOT NULL,
+	`start_at` integer NOT NULL,
+	`end_at` integer NOT NULL,
+	`content` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `calendar_links_end` ON `calendar_links` (`end_at`);--> statement-breakpoint
 CREATE TABLE `add_ons` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,

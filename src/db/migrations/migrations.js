@@ -14,4 +14,4 @@ m0003
     }
   }
   
-// SQL checksum: f265c7b42c97f639
+// SQL checksum: 9b1bb41c5c71ca56
