@@ -80,7 +80,7 @@ export async function insertDemoCustomers(database: Database): Promise<void> {
       color,
       size,
       plate: `RKT ${4821 + index * 137}`,
-      vin: '',
+      vin: key === 'dana' ? '1FTFW1E59MFA10001' : '',
     });
   }
 }

@@ -32,3 +32,8 @@ export function getPhoneDigits(phone: string): string {
 
   return phone.startsWith('(') ? NORTH_AMERICA_CALLING_CODE + digits : digits;
 }
+
+/** Returns whether an address book's `label` marks a number that can receive texts. */
+export function isMobileLabel(label: string): boolean {
+  return /mobile|cell|iphone/i.test(label);
+}

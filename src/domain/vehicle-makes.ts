@@ -1,6 +1,6 @@
 /**
- * The passenger makes sold in the US, each with the world manufacturer identifiers (the first three
- * characters of a VIN) that it has used. Makes that share a code are offered in this order.
+ * A model-written table of the passenger makes sold in the US, each with the world manufacturer identifiers
+ * (the first three characters of a VIN) that it has used. Makes that share a code are offered in this order.
  */
 const CODES_BY_MAKE: Record<string, string> = {
   Ford: '1FA 1FB 1FC 1FD 1FM 1FT 1ZV 2FA 2FB 2FD 2FM 2FT 3FA 3FD 3FM 3FR 3FT KNJ MAJ NM0 WF0',

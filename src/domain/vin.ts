@@ -101,6 +101,7 @@ export function extractVin(text: string): string | null {
     .map(toCandidate)
     .filter(isPlausibleVin);
   const delimitedCandidates = [...wordCandidates, ...lines.filter(isPlausibleVin)];
+  const validCandidates = delimitedCandidates.filter(hasValidCheckDigit);
 
   // One in 11 arbitrary substrings has a matching check digit, so these also need a known make.
   const embeddedVin = lines
@@ -110,7 +111,8 @@ export function extractVin(text: string): string | null {
     );
 
   return (
-    delimitedCandidates.find(hasValidCheckDigit) ??
+    validCandidates.find(hasKnownMake) ??
+    validCandidates[0] ??
     embeddedVin ??
     delimitedCandidates.find(hasKnownMake) ??
     wordCandidates[0] ??

@@ -18,10 +18,10 @@ export function describeVehicle({
   return joinDetails([VEHICLE_SIZE_LABELS[size], color, plate]);
 }
 
-/** `2021 Ford F-150 · 2018 Mazda MX-5 · 3 more` */
+/** Names the first two vehicles, one on each line, and counts the others. */
 export function summarizeVehicles(vehicles: readonly Parameters<typeof formatVehicleName>[0][]): string {
   const names = vehicles.slice(0, MAX_NAMED_VEHICLES).map(formatVehicleName);
   const remainingCount = vehicles.length - names.length;
 
-  return joinDetails([...names, remainingCount > 0 ? `${remainingCount} more` : null]);
+  return joinDetails([names.join('\n'), remainingCount > 0 ? `${remainingCount} more` : null]);
 }

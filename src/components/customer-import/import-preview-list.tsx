@@ -6,6 +6,7 @@ import { ActionFooter } from '@/components/layouts/action-footer';
 import { ListBody } from '@/components/layouts/list-body';
 import { Toolbar } from '@/components/layouts/list-layout';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { ImportProgress } from '@/hooks/use-customer-import';
 import type { ImportRequest } from '@/services/customer-import/import-customers';
@@ -43,7 +44,22 @@ export function ImportPreviewList({
   const [returnIntervalDays, setReturnIntervalDays] = useState<number | null>(DEFAULT_RETURN_INTERVAL_DAYS);
   const customers = preview.newCustomers;
   const hasLastVisits = customers.some((customer) => customer.lastVisitOn !== null);
+  const hasIgnoredColumns = preview.ignoredColumns.length > 0;
 
+  const listHeader = (
+    <>
+      {hasIgnoredColumns && (
+        <Notice message={`Columns that won’t be imported: ${preview.ignoredColumns.join(', ')}`} />
+      )}
+      {hasLastVisits && (
+        <ReturnIntervalCard
+          days={returnIntervalDays}
+          description="For customers with a last visit"
+          onChange={setReturnIntervalDays}
+        />
+      )}
+    </>
+  );
   const primaryAction =
     customers.length === 0
       ? { label: 'Choose another file', onPress: onChooseFile }
@@ -68,16 +84,7 @@ export function ImportPreviewList({
         query={{ data: preview[section], error: null, refetch: onChooseFile }}
         getKey={(item) => String(item.rowNumber)}
         renderItem={(item) => <ImportPreviewRow item={item} />}
-        listHeader={
-          section === 'newCustomers' &&
-          hasLastVisits && (
-            <ReturnIntervalCard
-              days={returnIntervalDays}
-              description="For customers with a last visit"
-              onChange={setReturnIntervalDays}
-            />
-          )
-        }
+        listHeader={section === 'newCustomers' && (hasLastVisits || hasIgnoredColumns) && listHeader}
         emptyState={{ icon: IconFileSpreadsheet, title: SECTION_TEXT[section].emptyTitle }}
       />
       <ActionFooter>

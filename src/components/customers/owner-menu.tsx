@@ -20,11 +20,12 @@ export function OwnerMenu({ owner, name, isArchived, isRetained }: OwnerMenuProp
   const archiveMutation = useArchiveOwner(owner);
   const deleteMutation = useDeleteOwner(owner);
   const isVehicle = 'vehicleId' in owner;
-  const noun = isVehicle ? 'vehicle' : 'customer';
+  const recordLabel = isVehicle ? 'Vehicle' : 'Customer';
+  const noun = recordLabel.toLowerCase();
 
   async function archiveRecord(): Promise<void> {
     const outcome = await archiveMutation.run();
-    if (outcome.isSuccess) showToast(`${name} archived`);
+    if (outcome.isSuccess) showToast(`${recordLabel} archived`);
   }
 
   async function offerArchiving(): Promise<void> {
@@ -48,7 +49,7 @@ export function OwnerMenu({ owner, name, isArchived, isRetained }: OwnerMenuProp
     const outcome = await deleteMutation.run();
     if (!outcome.isSuccess) return;
 
-    showToast(`${name} deleted`);
+    showToast(`${recordLabel} deleted`);
     // Any other screen below this one may show a job or quote that was just deleted.
     const isAboveCustomer = isVehicle && navigation.getState().routes.at(-2)?.name === 'Customer';
     if (isAboveCustomer) navigation.goBack();

@@ -10,6 +10,15 @@ import type { JobOwner } from '@/domain/job-owner';
 
 export type ArchivableTable = typeof customers | typeof vehicles;
 
+/** Matches a job that can never be deleted. */
+export const HAS_SIGNATURE_OR_PAYMENT: SQL = sql`(
+  exists (select 1 from ${reportSnapshots} where ${eq(reportSnapshots.jobId, jobs.id)})
+  or exists (
+    select 1 from ${invoices} join ${payments} on ${eq(payments.invoiceId, invoices.id)}
+    where ${eq(invoices.jobId, jobs.id)} and ${isNotDeleted(payments)}
+  )
+)`;
+
 export function belongsToOwner(table: typeof jobs | typeof quotes, owner: JobOwner): SQL {
   return 'vehicleId' in owner ? eq(table.vehicleId, owner.vehicleId) : eq(table.customerId, owner.customerId);
 }
@@ -22,15 +31,7 @@ export function isActive(table: ArchivableTable): SQL | undefined {
 export function hasRetainedJob(table: ArchivableTable): SQL {
   const ownerColumn = table === customers ? jobs.customerId : jobs.vehicleId;
 
-  return sql`exists (
-    select 1 from ${jobs} where ${ownerColumn} = ${table.id} and (
-      exists (select 1 from ${reportSnapshots} where ${reportSnapshots.jobId} = ${jobs.id})
-      or exists (
-        select 1 from ${invoices} join ${payments} on ${payments.invoiceId} = ${invoices.id}
-        where ${invoices.jobId} = ${jobs.id} and ${isNotDeleted(payments)}
-      )
-    )
-  )`;
+  return sql`exists (select 1 from ${jobs} where ${eq(ownerColumn, table.id)} and ${HAS_SIGNATURE_OR_PAYMENT})`;
 }
 
 /** Also matches a tombstone from a device that had not yet received the signed report or the payment. */

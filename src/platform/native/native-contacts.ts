@@ -1,7 +1,25 @@
-import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import {
+  type Address,
+  type PhoneNumber,
+  presentContactPickerAsync,
+  requestPermissionsAsync,
+} from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
 
+import { isMobileLabel } from '@/domain/phone';
 import type { Contacts } from '@/platform/contacts';
+
+function selectPhone(phoneNumbers: readonly PhoneNumber[]): string {
+  const phoneNumber = phoneNumbers.find(({ label }) => isMobileLabel(label)) ?? phoneNumbers[0];
+
+  return phoneNumber?.number ?? '';
+}
+
+function formatAddress({ street, city, region, postalCode }: Address): string {
+  const regionLine = [region, postalCode].filter(Boolean).join(' ');
+
+  return [street?.replaceAll('\n', ', '), city, regionLine].filter(Boolean).join(', ');
+}
 
 export const nativeContacts: Contacts = {
   async pickContact() {
@@ -11,14 +29,14 @@ export const nativeContacts: Contacts = {
     const contact = await presentContactPickerAsync();
     if (!contact) return 'cancelled';
 
+    const personName = contact.name || [contact.firstName, contact.lastName].filter(Boolean).join(' ');
     const address = contact.addresses?.[0];
+
     return {
-      name: contact.name || [contact.firstName, contact.lastName].filter(Boolean).join(' '),
-      phone: contact.phoneNumbers?.[0]?.number ?? '',
+      name: personName || (contact.company ?? ''),
+      phone: selectPhone(contact.phoneNumbers ?? []),
       email: contact.emails?.[0]?.email ?? '',
-      address: [address?.street, address?.city, address?.region, address?.postalCode]
-        .filter(Boolean)
-        .join(', '),
+      address: address ? formatAddress(address) : '',
     };
   },
 };

@@ -22,7 +22,8 @@ import { useCustomerOverviewQuery, useSetReturnInterval } from '@/hooks/use-cust
 import type { RootScreenProps } from '@/navigation/route-types';
 import { formatDate } from '@/utils/format-date';
 
-function describeIntervalStart({ importedLastVisitOn }: Customer): string {
+function describeReminder({ returnIntervalDays, importedLastVisitOn }: Customer): string {
+  if (returnIntervalDays === null) return 'Set one to see them in Reminders';
   if (importedLastVisitOn === null) return 'Counted from their last completed job';
 
   return `Last visit before import: ${formatDate(parseLocalDate(importedLastVisitOn))}`;
@@ -88,7 +89,7 @@ export function CustomerScreen({ navigation, route }: RootScreenProps<'Customer'
           <HistoryCards owner={owner} ownerName={customer.name} history={history} />
           <ReturnIntervalCard
             days={customer.returnIntervalDays}
-            description={describeIntervalStart(customer)}
+            description={describeReminder(customer)}
             onChange={setReturnInterval.run}
           />
         </>

@@ -4,13 +4,14 @@ const FIELD_HEADERS = {
     /^(display|customer|client)(full)?name$/,
     /^(name|customer|client)s?$/,
     /^(full|contact)name$/,
-    /^contact$/,
+    /^(contact|owner|ownername)$/,
   ],
   firstName: [/^(customer|client|contact)?(first|given|f)name$/, /^first$/],
   lastName: [/^(customer|client|contact)?(last|family|sur|l)name$/, /^last$/],
   company: [/^(company|business|organization1?)(name)?$/],
   phone: [
     /^(mobile|cell|textmessageenabled)(phone)?(number|no)?s?$/,
+    /^phone(mobile|cell)$/,
     /^(main|primary|customer|client|contact)?(phone|telephone|tel)(number|no)?s?\d?(value)?$/,
     /^(home|work|business|other|alt|contact|companymain|car)(phone|number|phonenumber)s?\d?$/,
   ],
@@ -107,6 +108,6 @@ export function isNameHeader(header: string): boolean {
   return [...fullName, ...firstName, ...lastName, ...company].some((pattern) => pattern.test(key));
 }
 
-export function countMappedColumns({ fields, addresses }: ImportColumns): number {
-  return new Set([fields, ...addresses].flatMap((columns) => Object.values(columns).flat())).size;
+export function getMappedIndexes({ fields, addresses }: ImportColumns): Set<number> {
+  return new Set([fields, ...addresses].flatMap((columns) => Object.values(columns).flat()));
 }

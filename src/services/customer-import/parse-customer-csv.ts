@@ -3,7 +3,7 @@ import { type DateOrder, inferDateOrder, isAmbiguousDate } from '@/domain/date-t
 import { ContactIndex } from './contact-index';
 import { type ImportedCustomer, mergeCustomerRows, type RowGroup } from './merge-customer-rows';
 import { type CustomerRow, readCustomerRow, type SkippedRow } from './read-customer-row';
-import { readCustomerTable } from './read-customer-table';
+import { listIgnoredColumns, readCustomerTable } from './read-customer-table';
 
 /** Holds the `YYYY-MM-DD` that `text` means in each order. */
 export interface AmbiguousDate extends Record<DateOrder, string> {
@@ -14,6 +14,7 @@ export interface AmbiguousDate extends Record<DateOrder, string> {
 export interface ParsedCustomerCsv {
   customers: ImportedCustomer[];
   skippedRows: SkippedRow[];
+  ignoredColumns: string[];
   /** The first date that needs a `dateOrder`, which no other date in the file proves. */
   ambiguousDate: AmbiguousDate | null;
 }
@@ -62,7 +63,12 @@ export function* parseCustomerCsvInSteps(
     yield 1;
   }
 
-  return { customers, skippedRows, ambiguousDate: knownDateOrder ? null : findAmbiguousDate(customerRows) };
+  return {
+    customers,
+    skippedRows,
+    ignoredColumns: listIgnoredColumns(header, rows),
+    ambiguousDate: knownDateOrder ? null : findAmbiguousDate(customerRows),
+  };
 }
 
 /** Reads the customers in a CSV export or spreadsheet. Throws `UserFacingError` for a file that is refused. */

@@ -12,6 +12,7 @@ import type { SkippedRow } from './read-customer-row';
 export interface ImportPreview extends CustomerPartition {
   fileName: string;
   skippedRows: SkippedRow[];
+  ignoredColumns: string[];
 }
 
 interface PreviewCallbacks {
@@ -75,11 +76,14 @@ export async function previewImport(
 
   const firstResult = await parseText();
   const chosenDateOrder = firstResult.ambiguousDate && (await chooseDateOrder(firstResult.ambiguousDate));
-  const { customers, skippedRows } = chosenDateOrder ? await parseText(chosenDateOrder) : firstResult;
+  const { customers, skippedRows, ignoredColumns } = chosenDateOrder
+    ? await parseText(chosenDateOrder)
+    : firstResult;
 
   return {
     fileName: pickedFile.name,
     skippedRows,
+    ignoredColumns,
     ...(await findDuplicates(database, customers, yieldIfDue)),
   };
 }

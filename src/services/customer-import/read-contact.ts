@@ -1,4 +1,4 @@
-import { parsePhone } from '@/domain/phone';
+import { isMobileLabel, parsePhone } from '@/domain/phone';
 import { emailField } from '@/schemas/contact-fields';
 import { MAX_ADDRESS_LENGTH } from '@/schemas/customer-form';
 
@@ -17,7 +17,6 @@ export interface ImportedContact {
 const PHONE_SEPARATOR_PATTERN =
   /:::|[;\n|]| or |(?<=\d{4}) ?[,/](?= ?[\d(+])|(?<=\d),? (?=(?:phone|mobile|cell|home|work|fax|other)\b)/i;
 const EMAIL_SEPARATOR_PATTERN = /[\s:;,<>()|]+/;
-const MOBILE_LABEL_PATTERN = /mobile|cell|iphone/i;
 const FAX_LABEL_PATTERN = /fax|pager|assistant/i;
 
 function readName(row: RowReader): string {
@@ -46,7 +45,7 @@ function readPhones(row: RowReader): string[] {
 
       const phone = parsePhone(removeNumberFormat(text));
       if (phone === null) row.reportInvalidValue('Phone', text.trim());
-      else if (MOBILE_LABEL_PATTERN.test(labelledText)) mobilePhones.push(phone);
+      else if (isMobileLabel(labelledText)) mobilePhones.push(phone);
       else otherPhones.push(phone);
     }
   }
@@ -75,13 +74,14 @@ function joinAddressParts(parts: readonly string[]): string {
     .join(', ');
 }
 
-function readAddress(row: RowReader, columns: AddressColumns): string {
+function readAddress(row: RowReader, columns: AddressColumns, name: string): string {
   // Google joins several addresses of one kind with ` ::: `, in each of their columns.
   const readParts = (columnIndexes: number[]): string[] =>
     row.readCells(columnIndexes).flatMap((cell) => cell.split(':::', 1));
 
   const streetLines = readParts(columns.street);
-  const formattedLines = readParts(columns.formatted);
+  // QuickBooks Desktop starts an address with the customer's name.
+  const formattedLines = readParts(columns.formatted).filter((line) => line !== name);
   if (streetLines.length === 0 && formattedLines.length > 0) return joinAddressParts(formattedLines);
 
   // A spreadsheet drops the leading zero of a ZIP code.
@@ -100,12 +100,13 @@ function takeFirstValue(row: RowReader, label: string, [firstValue = '', ...othe
 }
 
 export function readContact(row: RowReader): ImportedContact {
+  const name = readName(row);
   const addresses = new Set(
-    row.columns.addresses.map((columns) => readAddress(row, columns)).filter(Boolean),
+    row.columns.addresses.map((columns) => readAddress(row, columns, name)).filter(Boolean),
   );
 
   return {
-    name: readName(row),
+    name,
     phone: takeFirstValue(row, 'phone', readPhones(row)),
     email: takeFirstValue(row, 'email', readEmails(row)),
     address: row.limitLength('Address', takeFirstValue(row, 'address', [...addresses]), MAX_ADDRESS_LENGTH),

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '@/schemas/fields';
 import { type ImportedContact, readContact } from './read-contact';
 import type { TableHeader, TableRow } from './read-customer-table';
 import { readVehicle } from './read-vehicle';
-import { collapseWhitespace, RowReader } from './row-reader';
+import { RowReader, toExcerpt } from './row-reader';
 
 export interface CustomerRow extends ImportedContact {
   rowNumber: number;
@@ -23,7 +23,6 @@ export interface SkippedRow {
   reason: string;
 }
 
-const MAX_EXCERPT_LENGTH = 80;
 const TOTAL_LINE_PATTERN = /^(grand |sub)?totals?( (customers|clients|records|rows))?[\s:\d,.]*$/i;
 
 function readLastVisit(row: RowReader): CustomerRow['lastVisit'] {
@@ -66,7 +65,7 @@ export function readCustomerRow(
 
   const reason = findSkipReason(cells, contact, header);
   if (reason !== null) {
-    const text = cells.map(collapseWhitespace).filter(Boolean).join(', ').slice(0, MAX_EXCERPT_LENGTH);
+    const text = toExcerpt(cells.filter((cell) => cell.trim() !== '').join(', '));
     return { rowNumber, text, reason };
   }
 

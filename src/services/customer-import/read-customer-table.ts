@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { countMappedColumns, type ImportColumns, isNameHeader, mapColumns } from './import-columns';
+import { getMappedIndexes, type ImportColumns, isNameHeader, mapColumns } from './import-columns';
 import {
   createEncodingError,
   createFileSizeError,
@@ -43,7 +43,7 @@ function findHeader(csvText: string): TableHeader {
   if (candidates.length === 0) throw createNameColumnError();
 
   return candidates.reduce((best, candidate) =>
-    countMappedColumns(candidate.columns) > countMappedColumns(best.columns) ? candidate : best,
+    getMappedIndexes(candidate.columns).size > getMappedIndexes(best.columns).size ? candidate : best,
   );
 }
 
@@ -79,4 +79,23 @@ export function readCustomerTable(text: string): { header: TableHeader; rows: Ta
   const header = findHeader(csvText);
 
   return { header, rows: readRows(csvText, header) };
+}
+
+/** Returns the headers of the columns that hold values but map to no field. */
+export function listIgnoredColumns(header: TableHeader, rows: readonly TableRow[]): string[] {
+  const mappedIndexes = new Set([
+    ...getMappedIndexes(header.columns),
+    ...header.columns.phoneLabels.values(),
+  ]);
+  const filledIndexes = new Set<number>();
+
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (cell !== '') filledIndexes.add(index);
+    });
+  }
+
+  return header.cells
+    .map((cell) => cell.trim())
+    .filter((cell, index) => cell !== '' && filledIndexes.has(index) && !mappedIndexes.has(index));
 }

@@ -1,5 +1,6 @@
 import type { FieldName, ImportColumns } from './import-columns';
 
+const MAX_EXCERPT_LENGTH = 80;
 const PLACEHOLDER_PATTERN = /^(#?[Nn]\/[Aa]|NULL|null|[Nn]one|[-–—]+)$/;
 
 /** Removes the wrappers that keep a spreadsheet from converting a value, such as `="07601"` and `'+1512…`. */
@@ -21,6 +22,12 @@ export function removeNumberFormat(text: string): string {
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+export function toExcerpt(text: string): string {
+  return collapseWhitespace(
+    text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text,
+  );
 }
 
 /** Reads the fields of one row, and collects what does not fit a field so that nothing is lost. */
@@ -61,7 +68,7 @@ export class RowReader {
   }
 
   reportInvalidValue(label: string, text: string): void {
-    this.moveToNotes(label, text, `“${text}” isn’t valid`);
+    this.moveToNotes(label, text, `“${toExcerpt(text)}” isn’t valid`);
   }
 
   /** Returns `text`, or an empty string after moving a longer text to the notes. */
