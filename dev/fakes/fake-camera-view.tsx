@@ -71,5 +71,6 @@ export function createFakeCameraView(
 
 const styles = StyleSheet.create({
   image: { width: '100%', height: '100%' },
-  sideways: { transform: [{ rotate: '90deg' }, { scale: 4 / 3 }] },
+  // Slightly more than 4/3, so that the overlay is visible against the same picture.
+  sideways: { transform: [{ rotate: '90deg' }, { scale: 1.42 }] },
 });

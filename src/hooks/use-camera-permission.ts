@@ -17,7 +17,7 @@ export function useCameraPermission(): CameraPermission {
       );
     }
 
-    storePermission(camera.requestPermission());
+    storePermission(camera.hasPermission().then((isGranted) => isGranted || camera.requestPermission()));
     // Closing the system prompt also foregrounds the app, so requesting here would prompt in a loop.
     return lifecycle.subscribeToForeground(() => storePermission(camera.hasPermission()));
   }, [camera, lifecycle]);

@@ -9,8 +9,8 @@ const MIN_TABLET_WIDTH = 700;
 
 async function takePhotos(page: Page, firstAngle: number, lastAngle: number): Promise<void> {
   for (let angle = firstAngle; angle <= lastAngle; angle += 1) {
-    await page.getByText(`· ${angle} of 8`).waitFor();
     await pressControls(page, 'Take photo');
+    await page.getByText(`· ${angle} of 8`).waitFor({ state: 'hidden' });
   }
 }
 

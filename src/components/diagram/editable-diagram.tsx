@@ -1,7 +1,8 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import type { FrameSize } from '@/components/capture/fitted-frame';
@@ -53,6 +54,7 @@ export function EditableDiagram({
   onPinDrop,
 }: EditableDiagramProps): ReactElement {
   const [drag, setDrag] = useState<{ pinIndex: number; position: Point } | null>(null);
+  const touchedPinIndex = useSharedValue<number | null>(null);
 
   function toPosition({ x, y }: Point): Point {
     return { x: clampFraction(x / size.width), y: clampFraction(y / size.height) };
@@ -69,17 +71,8 @@ export function EditableDiagram({
     return minDistance <= radius ? distances.indexOf(minDistance) : null;
   }
 
-  function findDraggedPinIndex({
-    x,
-    y,
-    translationX,
-    translationY,
-  }: PanGestureHandlerEventPayload): number | null {
-    return findPinIndex({ x: x - translationX, y: y - translationY }, DRAG_RADIUS);
-  }
-
-  async function endDrag(touch: PanGestureHandlerEventPayload, isCompleted: boolean): Promise<void> {
-    const pinIndex = findDraggedPinIndex(touch);
+  async function endDrag(touch: Point, isCompleted: boolean): Promise<void> {
+    const pinIndex = touchedPinIndex.get();
 
     if (isCompleted && pinIndex !== null) await onPinDrop(pinIndex, toPosition(touch));
     setDrag(null);
@@ -97,8 +90,10 @@ export function EditableDiagram({
     .withTestId('diagram-drag')
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
+    // The translation restarts when the pan activates, so only this event has the touch-down position.
+    .onBegin((touch) => touchedPinIndex.set(findPinIndex(touch, DRAG_RADIUS)))
     .onUpdate((touch) => {
-      const pinIndex = findDraggedPinIndex(touch);
+      const pinIndex = touchedPinIndex.get();
       if (pinIndex !== null) setDrag({ pinIndex, position: toPosition(touch) });
     })
     .onEnd((touch, isCompleted) => void endDrag(touch, isCompleted));
