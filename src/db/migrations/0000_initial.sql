@@ -110,6 +110,17 @@ CREATE TABLE `files` (
 	`sha256` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `invoice_balances` (
+	`invoice_id` text PRIMARY KEY NOT NULL,
+	`job_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`state` text DEFAULT 'stale' NOT NULL,
+	`customer_id` text DEFAULT '' NOT NULL,
+	`balance_cents` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoice_balances_job` ON `invoice_balances` (`job_id`);--> statement-breakpoint
+CREATE INDEX `invoice_balances_state` ON `invoice_balances` (`state`,`created_at`,`invoice_id`,`customer_id`);--> statement-breakpoint
 CREATE TABLE `invoice_numbers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -123,6 +134,7 @@ CREATE TABLE `invoice_numbers` (
 --> statement-breakpoint
 CREATE INDEX `invoice_numbers_invoice` ON `invoice_numbers` (`invoice_id`);--> statement-breakpoint
 CREATE INDEX `invoice_numbers_sequence` ON `invoice_numbers` (`sequence`,`prefix`);--> statement-breakpoint
+CREATE INDEX `invoice_numbers_prefix` ON `invoice_numbers` (`prefix`);--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,

@@ -3,6 +3,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_evidence_triggers.sql';
 import m0002 from './0002_jobs_in_progress_triggers.sql';
 import m0003 from './0003_record_change_triggers.sql';
+import m0004 from './0004_invoice_balance_triggers.sql';
 
   export default {
     journal,
@@ -10,8 +11,9 @@ import m0003 from './0003_record_change_triggers.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   
-// SQL checksum: 9b1bb41c5c71ca56
+// SQL checksum: 29cf4a8b14f277d9

@@ -36,6 +36,7 @@ export const invoiceNumbers = sqliteTable(
   (table) => [
     index('invoice_numbers_invoice').on(table.invoiceId),
     index('invoice_numbers_sequence').on(table.sequence, table.prefix),
+    index('invoice_numbers_prefix').on(table.prefix),
   ],
 );
 
@@ -58,5 +59,29 @@ export const payments = sqliteTable(
   (table) => [index('payments_invoice').on(table.invoiceId), index('payments_paid_on').on(table.paidOn)],
 );
 
+/**
+ * A device-local cache with one row for each invoice. Triggers mark a row `stale` on any write to the invoice,
+ * its job, lines or payments, whether by a screen, sync or restore; `refreshInvoiceBalances` recomputes it.
+ */
+export const invoiceBalances = sqliteTable(
+  'invoice_balances',
+  {
+    invoiceId: text().primaryKey(),
+    jobId: text().notNull(),
+    createdAt: integer().notNull(),
+    state: text({ enum: ['stale', 'unpaid', 'paid', 'deleted'] })
+      .notNull()
+      .default('stale'),
+    customerId: text().notNull().default(''),
+    balanceCents: integer().notNull().default(0),
+  },
+  (table) => [
+    index('invoice_balances_job').on(table.jobId),
+    // Covers the list's order and its search, so neither reads the table.
+    index('invoice_balances_state').on(table.state, table.createdAt, table.invoiceId, table.customerId),
+  ],
+);
+
+export type InvoiceBalance = typeof invoiceBalances.$inferSelect;
 export type Invoice = typeof invoices.$inferSelect;
 export type Payment = typeof payments.$inferSelect;

@@ -1,0 +1,50 @@
+import type { Database } from '@/db/database';
+import { deleteRecord, upsertRecord } from '@/db/records';
+import { getJobSummary, type JobSummary } from '@/db/repositories/job-summary-repository';
+import { jobLines } from '@/db/schema/job-tables';
+import { getCancellationCreditId, getExpectedCancellationCreditCents } from '@/domain/invoice';
+
+interface Credit {
+  id: string;
+  label: string;
+  /** The positive amount to deduct. 0 removes the line. */
+  creditCents: number;
+}
+
+export async function saveCreditLine(
+  database: Database,
+  job: JobSummary,
+  { id, label, creditCents }: Credit,
+): Promise<void> {
+  const existingLine = job.lines.find((line) => line.id === id);
+
+  if (creditCents === 0) {
+    if (existingLine) await deleteRecord(database, jobLines, id);
+    return;
+  }
+
+  await upsertRecord(database, jobLines, {
+    id,
+    jobId: job.id,
+    kind: 'credit',
+    label,
+    cents: -creditCents,
+    catalogItemId: null,
+    position: existingLine?.position ?? job.lines.length,
+  });
+}
+
+export function saveCancellationCredit(database: Database, job: JobSummary): Promise<void> {
+  return saveCreditLine(database, job, {
+    id: getCancellationCreditId(job.id),
+    label: 'Job cancelled',
+    creditCents: getExpectedCancellationCreditCents(job),
+  });
+}
+
+/** Keeps a cancelled job's total equal to the amount paid, and removes the credit from any other job. */
+export function updateCancellationCredit(database: Database, jobId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await saveCancellationCredit(transaction, await getJobSummary(transaction, jobId));
+  });
+}
