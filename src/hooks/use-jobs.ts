@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { setReturnInterval } from '@/db/repositories/customer-repository';
 import {
   getJobSummary,
   type JobSummary,
@@ -71,8 +70,4 @@ export function useCancelJob(jobId: string): ServiceMutation<DepositChoice> {
 
 export function useDeleteJob(jobId: string): ServiceMutation {
   return useServiceMutation(({ database }) => deleteJob(database, jobId));
-}
-
-export function useSetReturnInterval(customerId: string): ServiceMutation<number> {
-  return useServiceMutation(({ database }, days: number) => setReturnInterval(database, customerId, days));
 }

@@ -1,13 +1,14 @@
-import { getInvoiceId } from '@/domain/invoice';
 import type { JobStep } from '@/domain/job-step';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 
+import { useOpenInvoice } from './use-open-invoice';
 import { useStartCheckIn } from './use-start-check-in';
 
 /** Returns a function that opens the screen on which a step of the job is done. */
 export function useRunJobStep(jobId: string): (step: JobStep) => Promise<void> {
   const navigation = useRootNavigation();
   const startCheckIn = useStartCheckIn();
+  const openInvoice = useOpenInvoice();
 
   return async (step) => {
     switch (step) {
@@ -17,7 +18,7 @@ export function useRunJobStep(jobId: string): (step: JobStep) => Promise<void> {
       case 'startHandBack':
         return navigation.navigate('HandBack', { jobId });
       case 'collectPayment':
-        return navigation.navigate('Invoice', { invoiceId: getInvoiceId(jobId) });
+        return openInvoice(jobId);
       case 'bookAgain':
         return navigation.navigate('NewJob', { sourceJobId: jobId });
     }

@@ -23,6 +23,9 @@ export function AgendaSummaryCard({ agenda }: { agenda: DayAgenda }): ReactEleme
         </Column>
         <Column align="flex-end">
           <Text weight="semibold">{formatCount(agenda.jobs.length, 'job')}</Text>
+          <Text size="sm" color="secondaryText">
+            {formatMoney(agenda.collectedCents)} collected
+          </Text>
         </Column>
       </Row>
     </Card>

@@ -1,6 +1,7 @@
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getThumbnailPath } from '@/domain/file-paths';
 import { isJobUpcoming } from '@/domain/job';
-import { toLocalDate } from '@/domain/local-date';
 import { useCallPhone, useOpenMap, useOpenTextComposer } from '@/hooks/use-contact-actions';
 import { useNow } from '@/hooks/use-now';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
@@ -38,18 +38,15 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
 
   const { customer, vehicle, address } = job;
   const coverPhotoId = job.reports.findLast((report) => report.coverPhotoId !== null)?.coverPhotoId;
-  const detailLines = [
-    joinDetails([formatVehicleName(vehicle), vehicle.color]),
-    formatJobTime(job, now),
-    address,
-  ].filter(Boolean);
-  const isUpcomingToday = isJobUpcoming(job.status) && toLocalDate(job.startAt) === toLocalDate(now);
+  const vehicleText = joinDetails([formatVehicleName(vehicle), vehicle.color]);
+  const timeText = formatJobTime(job, now);
+  const isUpcomingToday = isJobUpcoming(job.status) && isSameDay(job.startAt, now);
 
   return (
     <Card>
       <Touchable
         accessibilityLabel={customer.name}
-        accessibilityHint={joinDetails(detailLines)}
+        accessibilityHint={joinDetails([vehicleText, timeText])}
         onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
         style={styles.customerRow}
       >
@@ -64,13 +61,19 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
           <Text size="lg" weight="bold">
             {customer.name}
           </Text>
-          {detailLines.map((line, index) => (
-            <Text key={index} size="sm" color="secondaryText">
-              {line}
-            </Text>
-          ))}
+          <Text size="sm" color="secondaryText">
+            {vehicleText}
+          </Text>
+          <Text size="sm" weight="medium">
+            {timeText}
+          </Text>
         </Column>
       </Touchable>
+      {address !== '' && (
+        <Text size="sm" color="secondaryText" selectable>
+          {address}
+        </Text>
+      )}
       {(customer.phone !== '' || address !== '') && (
         <Row align="stretch">
           {customer.phone !== '' && (
@@ -102,7 +105,7 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
           )}
         </Row>
       )}
-      {isUpcomingToday && <OnMyWayButton jobId={job.id} />}
+      {isUpcomingToday && customer.phone !== '' && <OnMyWayButton jobId={job.id} />}
     </Card>
   );
 }

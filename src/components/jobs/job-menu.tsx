@@ -60,7 +60,7 @@ export function JobMenu({ job }: { job: JobOverview }): ReactElement {
           onPress: () => navigation.navigate('NewJob', { sourceJobId: jobId }),
           isHidden: nextStep === 'bookAgain',
         },
-        { label: 'Cancel job', onPress: handleCancel, isHidden: !isJobOpen(status) || !!job.invoiceId },
+        { label: 'Cancel job', onPress: handleCancel, isHidden: !isJobOpen(status) },
         { label: 'Delete job', onPress: handleDelete, isDestructive: true, isHidden: !job.isDeletable },
       ]}
     />

@@ -12,7 +12,7 @@ import type { JobOverview } from '@/services/jobs/job-overview';
 
 import { buildProgressRows, type ProgressTarget } from './progress-rows';
 
-export function JobProgressCard({ job }: { job: JobOverview }): ReactElement {
+export function JobProgressCard({ job }: { job: JobOverview }): ReactElement | null {
   const navigation = useRootNavigation();
   const runJobStep = useRunJobStep(job.id);
   const rows = buildProgressRows(job, useNow());
@@ -22,6 +22,8 @@ export function JobProgressCard({ job }: { job: JobOverview }): ReactElement {
     else if ('quoteId' in target) navigation.navigate('Quote', target);
     else navigation.navigate('Report', target);
   }
+
+  if (rows.length === 0) return null;
 
   return (
     <SectionCard icon={IconListCheck} title="Progress">

@@ -12,14 +12,20 @@ interface OverlapNoticeProps {
   jobId?: string;
 }
 
-export function OverlapNotice({ range, jobId }: OverlapNoticeProps): ReactElement | null {
+export function OverlapNotice({ range, jobId }: OverlapNoticeProps): ReactElement {
   const now = useNow();
   const { data: jobsInRange = [] } = useOverlappingJobsQuery(range);
-  const descriptions = jobsInRange
-    .filter((job) => job.id !== jobId)
-    .map((job) => `${job.customer.name} (${formatJobTime(job, now)})`);
+  const otherJobs = jobsInRange.filter((job) => job.id !== jobId);
 
-  if (descriptions.length === 0) return null;
-
-  return <Notice tone="warning" message={`Overlaps ${descriptions.join(' and ')}`} />;
+  return (
+    <>
+      {otherJobs.map((job) => (
+        <Notice
+          key={job.id}
+          tone="warning"
+          message={`Overlaps ${job.customer.name}\n${formatJobTime(job, now)}`}
+        />
+      ))}
+    </>
+  );
 }

@@ -70,12 +70,14 @@ function buildCheckInRow(job: JobOverview, report: ReportSummary, now: number): 
 
 function buildHandBackRow(job: JobOverview, report: ReportSummary, now: number): ProgressRow {
   if (report.handBackSignedAt === null) {
+    if (job.status === 'cancelled') return { ...HAND_BACK_ROW, subtitle: 'Not signed' };
+
     const hasPhotos = report.handBackPhotoCount > 0;
 
     return {
       ...HAND_BACK_ROW,
       subtitle: hasPhotos ? formatUnsignedProgress(report.handBackPhotoCount) : HAND_BACK_ROW.subtitle,
-      target: job.status === 'cancelled' ? null : { step: 'startHandBack' },
+      target: { step: 'startHandBack' },
     };
   }
 
@@ -98,14 +100,18 @@ function buildReportRows(job: JobOverview, report: ReportSummary, now: number): 
 }
 
 function buildRowsWithoutReport({ status }: JobOverview): ProgressRow[] {
-  if (isJobOpen(status)) {
-    const subtitle = `${ANGLES.length} photos and damage marks, then sign`;
-    return [{ title: 'Check-in', subtitle, isDone: false, target: { step: 'startCheckIn' } }, HAND_BACK_ROW];
-  }
+  if (status === 'cancelled') return [];
+  if (status === 'completed')
+    return [{ title: 'Work done', subtitle: 'No condition report', isDone: true, target: null }];
 
-  const isDone = status === 'completed';
   return [
-    { title: isDone ? 'Work done' : 'Job cancelled', subtitle: 'No condition report', isDone, target: null },
+    {
+      title: 'Check-in',
+      subtitle: 'Photos and marks, then sign',
+      isDone: false,
+      target: { step: 'startCheckIn' },
+    },
+    HAND_BACK_ROW,
   ];
 }
 

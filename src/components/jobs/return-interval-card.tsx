@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { OptionGrid } from '@/components/ui/option-grid';
 import { SectionCard } from '@/components/ui/section-card';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
-import { useSetReturnInterval } from '@/hooks/use-jobs';
+import { useSetReturnInterval } from '@/hooks/use-customers';
 import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/stores/toast';
 import { formatCount, getFirstName } from '@/utils/format-text';

@@ -3,7 +3,6 @@ import { and, desc, eq, gt, gte, inArray, lt, type SQL, sql } from 'drizzle-orm'
 import type { Database } from '@/db/database';
 import { isNotDeleted, type Page } from '@/db/records';
 import { type Customer, customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
-import { reportSnapshots } from '@/db/schema/evidence-tables';
 import { invoices, payments } from '@/db/schema/invoice-tables';
 import {
   type Job,
@@ -16,10 +15,13 @@ import {
 } from '@/db/schema/job-tables';
 import { RecordNotFoundError } from '@/domain/errors';
 import { getJobStatus, type JobStatus } from '@/domain/job';
+import type { JobOwner } from '@/domain/job-owner';
 import { MAX_JOB_DURATION_MS, type TimeRange } from '@/domain/job-time';
 import { sumCents } from '@/domain/money';
 import { calculateTotals, type Totals } from '@/domain/pricing';
 import { groupByKey } from '@/utils/collections';
+
+import { belongsToOwner, HAS_SIGNATURE_OR_PAYMENT } from './job-owner-conditions';
 
 export interface JobSummary extends Job {
   customer: Customer;
@@ -39,14 +41,6 @@ interface JobSelection {
   order?: SQL;
   page?: Page;
 }
-
-const HAS_SIGNATURE_OR_PAYMENT = sql`(
-  exists (select 1 from ${reportSnapshots} where ${eq(reportSnapshots.jobId, jobs.id)})
-  or exists (
-    select 1 from ${invoices} join ${payments} on ${eq(payments.invoiceId, invoices.id)}
-    where ${eq(invoices.jobId, jobs.id)} and ${isNotDeleted(payments)}
-  )
-)`;
 
 /** Matches jobs that are not deleted, and deleted ones that received a signature or payment on another device. */
 export const IS_JOB_VISIBLE: SQL = sql`(${isNotDeleted(jobs)} or ${HAS_SIGNATURE_OR_PAYMENT})`;
@@ -166,16 +160,9 @@ export async function isJobDeletable({ orm }: Database, jobId: string): Promise<
 }
 
 /** Returns the jobs of a customer or a vehicle, newest first. */
-export function listJobHistory(
-  database: Database,
-  owner: { customerId: string } | { vehicleId: string },
-  page: Page,
-): Promise<JobSummary[]> {
-  const ownerCondition =
-    'vehicleId' in owner ? eq(jobs.vehicleId, owner.vehicleId) : eq(jobs.customerId, owner.customerId);
-
+export function listJobHistory(database: Database, owner: JobOwner, page: Page): Promise<JobSummary[]> {
   return listJobSummaries(database, {
-    condition: and(ownerCondition, IS_JOB_VISIBLE),
+    condition: and(belongsToOwner(jobs, owner), IS_JOB_VISIBLE),
     order: desc(jobs.startAt),
     page,
   });

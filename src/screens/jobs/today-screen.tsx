@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupReminderCard } from '@/components/backup/backup-reminder-card';
 import { AgendaJobCard } from '@/components/jobs/agenda-job-card';
 import { AgendaSummaryCard } from '@/components/jobs/agenda-summary-card';
 import { QueryContent } from '@/components/layouts/query-content';
@@ -34,7 +35,7 @@ export function TodayScreen(): ReactElement {
     return (
       <>
         <ScrollBody>
-          {hasJobs && <AgendaSummaryCard agenda={agenda} />}
+          {(hasJobs || agenda.collectedCents !== 0) && <AgendaSummaryCard agenda={agenda} />}
           {!hasJobs && <EmptyState icon={IconSun} title="No jobs today" action={newJobAction} />}
           {agenda.jobs.map((job) => (
             <AgendaJobCard
@@ -45,6 +46,7 @@ export function TodayScreen(): ReactElement {
               hasPrimaryAction={job.id === agenda.primaryJobId}
             />
           ))}
+          <BackupReminderCard />
           <AllowanceCard />
           <SetupCard />
           {hasJobs && <View style={styles.buttonClearance} />}

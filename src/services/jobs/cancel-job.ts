@@ -1,6 +1,7 @@
 import type { Database } from '@/db/database';
 import { recordJobStatus } from '@/db/repositories/job-repository';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
+import { settleCancelledJob } from '@/services/invoices/settle-cancelled-job';
 
 import { JobStatusError } from './job-status-error';
 
@@ -13,6 +14,7 @@ export function cancelJob(database: Database, jobId: string, depositChoice: Depo
     if (job.status === 'cancelled') return;
     if (job.status === 'completed') throw new JobStatusError(job, 'cancelled');
 
+    await settleCancelledJob(transaction, jobId, depositChoice);
     await recordJobStatus(transaction, jobId, 'cancelled');
   });
 }

@@ -4,6 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Database } from '@/db/database';
 import { listAgendaJobs } from '@/db/repositories/job-summary-repository';
 import { listJobReports } from '@/db/repositories/report-summary-repository';
+import { getCollectedCents } from '@/db/repositories/revenue-repository';
 import { isJobOpen, isJobUpcoming } from '@/domain/job';
 import { parseLocalDate } from '@/domain/local-date';
 import { groupByKey } from '@/utils/collections';
@@ -15,6 +16,7 @@ export interface DayAgenda {
   jobs: JobWithReports[];
   /** The sum of the totals of `jobs`. */
   expectedCents: number;
+  collectedCents: number;
   /** The first job that has not started. */
   nextJobId: string | null;
   /** The job with the screen's primary action: the latest one in progress, otherwise the next one. */
@@ -40,6 +42,7 @@ export async function loadDayAgenda(database: Database, localDate: string): Prom
   return {
     jobs: jobs.map((job) => ({ ...job, reports: reportsByJobId.get(job.id) ?? [] })),
     expectedCents: jobs.reduce((totalCents, job) => totalCents + job.totals.totalCents, 0),
+    collectedCents: await getCollectedCents(database, localDate),
     nextJobId,
     primaryJobId: jobs.findLast((job) => job.status === 'inProgress')?.id ?? nextJobId,
   };

@@ -13,7 +13,7 @@ import { getFirstName } from '@/utils/format-text';
 
 export type JobTextKind = 'onMyWay' | 'booked' | 'rescheduled';
 
-function buildGreeting(customerName: string, { ownerName, businessName }: Settings): string {
+export function buildGreeting(customerName: string, { ownerName, businessName }: Settings): string {
   const sender = [getFirstName(ownerName), businessName].filter(Boolean).join(' from ');
   const firstName = getFirstName(customerName);
 
