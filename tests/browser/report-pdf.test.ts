@@ -144,6 +144,14 @@ test('is at most 3 MB with 22 photos of camera-like detail', async () => {
   expect(printed.pdf.length).toBeLessThanOrEqual(3_000_000);
 });
 
+test('ends a report without addenda on the page of its signatures', async () => {
+  const { context, report } = await createReport({ photoOptions: LANDSCAPE_PHOTO, markCount: 3 });
+
+  const printed = await printReport(context, report.id, 'report-typical.pdf');
+
+  expect(printed.pages.at(-1).text).toContain('Hand-back signature');
+});
+
 test('leaves a replaced photo out of a check-in report', async () => {
   const { context, report } = await createReport({ photoOptions: LANDSCAPE_PHOTO, state: 'checkedIn' });
   const { files } = context.platform;

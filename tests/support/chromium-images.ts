@@ -22,7 +22,7 @@ const PHOTO_SCRIPT = `async ({ base64, width, height, noiseOpacity, seed }) => {
   const drawnWidth = (bitmap.width * height) / bitmap.height;
   drawing.drawImage(bitmap, (width - drawnWidth) / 2, 0, drawnWidth, height);
 
-  const noise = new ImageData(width / 2, height / 2);
+  const noise = new ImageData(width / 4, height / 4);
   let state = seed;
   for (let index = 0; index < noise.data.length; index += 1) {
     state = (state * 48271) % 2147483647;

@@ -1,5 +1,8 @@
+import { insertRecord } from '@/db/records';
+import { type ReportSnapshot, reportSnapshots } from '@/db/schema/evidence-tables';
 import type { ReportPhase } from '@/domain/report';
 import { signReport } from '@/services/evidence/sign-report';
+import { buildSnapshotFields, listSnapshotFiles } from '@/services/evidence/snapshot-validation';
 
 import { insertTestDraft, insertTestHandBackPhotos } from './report-builders';
 import type { TestContext } from './test-context';
@@ -34,4 +37,20 @@ export async function insertTestSignedReport(
 
   await insertTestHandBackPhotos(context, draft.id);
   return { ...report, handBack: await signTestReport(context, draft.id, 'handBack') };
+}
+
+/** Inserts the snapshot that another device would have signed: `snapshot`'s content with `changes`. */
+export async function insertConflictingSnapshot(
+  { database, platform }: TestContext,
+  snapshot: ReportSnapshot,
+  changes: object,
+) {
+  const fields = await buildSnapshotFields(platform.crypto, { ...JSON.parse(snapshot.content), ...changes });
+
+  return insertRecord(database, reportSnapshots, fields);
+}
+
+/** `label` is the file's name in Report View, such as `Check-in photo (Front)`. */
+export function getSignedFileUri({ platform }: TestContext, snapshot: ReportSnapshot, label: string) {
+  return platform.files.getDocumentUri(listSnapshotFiles(snapshot).find((file) => file.label === label).path);
 }

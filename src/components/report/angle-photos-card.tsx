@@ -3,13 +3,21 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PhotoSelection } from '@/components/photos/photo-viewer';
-import { Row } from '@/components/ui/flex';
+import { Column, Row } from '@/components/ui/flex';
 import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { listAnglePhotos } from '@/services/evidence/report-photos';
+import {
+  isMostlyPortrait,
+  type LabelledAnglePhoto,
+  listAnglePhotos,
+} from '@/services/evidence/report-photos';
 import type { ReportContent } from '@/services/evidence/unsigned-report';
-import { findFailureReason, type VerificationFailure } from '@/services/evidence/verify-report';
+import {
+  type FailureReason,
+  findFailureReason,
+  type VerificationFailure,
+} from '@/services/evidence/verify-report';
 import { SPACING } from '@/theme/tokens';
 import { splitIntoChunks } from '@/utils/collections';
 
@@ -24,8 +32,47 @@ interface AnglePhotosCardProps {
   onOpenPhoto(selection: PhotoSelection): void;
 }
 
+interface PhotoTileProps {
+  photo: LabelledAnglePhoto;
+  isPortrait: boolean;
+  failureReason: FailureReason | null;
+  onPress(): void;
+}
+
 // With a hand-back, each row is one angle's before and after.
 const COLUMN_COUNT = 2;
+
+function PhotoTile({ photo, isPortrait, failureReason, onPress }: PhotoTileProps): ReactElement {
+  const content = (
+    <>
+      <EvidencePhoto
+        photoId={photo.id}
+        failureReason={failureReason}
+        style={[styles.photo, isPortrait && styles.portraitPhoto]}
+      />
+      <Text size="sm" weight="semibold">
+        {photo.label}
+      </Text>
+      <Text size="sm" color="secondaryText">
+        {photo.timeText}
+      </Text>
+    </>
+  );
+
+  if (failureReason) return <Column fill>{content}</Column>;
+
+  return (
+    <Touchable
+      accessibilityLabel={photo.label}
+      accessibilityHint={`Taken at ${photo.timeText}. Opens the photo.`}
+      size="large"
+      onPress={onPress}
+      style={styles.tile}
+    >
+      {content}
+    </Touchable>
+  );
+}
 
 export function AnglePhotosCard({
   report,
@@ -53,34 +100,15 @@ export function AnglePhotosCard({
     >
       {rows.map((rowPhotos, rowIndex) => (
         <Row key={rowIndex} align="flex-start">
-          {rowPhotos.map(({ id, label, timeText }) => {
-            const failureReason = findFailureReason(failures, id);
-            const isPortraitRow = rowPhotos.every(({ width, height }) => height > width);
-
-            return (
-              <Touchable
-                key={id}
-                accessibilityLabel={label}
-                accessibilityHint={failureReason ?? `Taken at ${timeText}. Opens the photo.`}
-                size="large"
-                disabled={failureReason !== null}
-                onPress={() => onOpenPhoto(selectPhoto(captionedPhotos, id, failures))}
-                style={styles.tile}
-              >
-                <EvidencePhoto
-                  photoId={id}
-                  failureReason={failureReason}
-                  style={[styles.photo, isPortraitRow && styles.portraitPhoto]}
-                />
-                <Text size="sm" weight="semibold">
-                  {label}
-                </Text>
-                <Text size="sm" color="secondaryText">
-                  {timeText}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {rowPhotos.map((photo) => (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              isPortrait={isMostlyPortrait(rowPhotos)}
+              failureReason={findFailureReason(failures, photo.id)}
+              onPress={() => onOpenPhoto(selectPhoto(captionedPhotos, photo.id, failures))}
+            />
+          ))}
         </Row>
       ))}
     </SectionCard>

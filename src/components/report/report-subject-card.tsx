@@ -24,7 +24,7 @@ export function ReportSubjectCard({
     >
       <ListRow
         title={customer.name}
-        subtitle={joinDetails([customer.phone, customer.email, customer.address])}
+        subtitle={[customer.phone, customer.email, customer.address].filter(Boolean).join('\n')}
       />
       <ListRow
         title={formatVehicleName(vehicle)}

@@ -16,4 +16,4 @@ m0004
     }
   }
   
-// SQL checksum: 29cf4a8b14f277d9
+// SQL checksum: 0acafb0a9db6579e

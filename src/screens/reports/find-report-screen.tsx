@@ -26,7 +26,7 @@ export function FindReportScreen({ navigation }: RootScreenProps<'FindReport'>):
     if (snapshot) {
       navigation.navigate('Report', { reportId: snapshot.reportId, snapshotId: snapshot.id });
     } else {
-      setError('code', { message: `No report on this device has the code ${formatVerificationCode(code)}` });
+      setError('code', { message: `${formatVerificationCode(code)} matches no report on this device` });
     }
   });
 

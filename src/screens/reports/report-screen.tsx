@@ -22,7 +22,13 @@ import { NO_MARKS_TEXT } from '@/constants/report-text';
 import { useSendReport } from '@/hooks/use-send-report';
 import { useSignedReportQuery, useVerificationQuery } from '@/hooks/use-signed-report';
 import type { RootScreenProps } from '@/navigation/route-types';
-import { listReportPhases } from '@/services/evidence/signed-report';
+import { listReportPhases, type SignedReport } from '@/services/evidence/signed-report';
+import { formatDateAtOffset } from '@/utils/format-signed-time';
+import { joinDetails } from '@/utils/format-text';
+
+function getSubtitle({ checkIn }: SignedReport): string {
+  return joinDetails([formatDateAtOffset(checkIn.signedAt, checkIn.utcOffsetMinutes), checkIn.customer.name]);
+}
 
 export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>): ReactElement {
   const reference = route.params;
@@ -38,6 +44,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>): 
   return (
     <DetailLayout
       title="Condition report"
+      subtitle={reportQuery.data && getSubtitle(reportQuery.data)}
       headerStatus={reportQuery.data && <Badge label="Locked" tone="success" />}
       query={reportQuery}
       renderFooter={({ reportId }) => (

@@ -6,7 +6,7 @@ import { splitIntoChunks } from '@/utils/collections';
 import { describeMark } from '@/utils/describe-mark';
 import { formatDateTimeAtOffset } from '@/utils/format-signed-time';
 
-import { listAnglePhotos } from './report-photos';
+import { isMostlyPortrait, listAnglePhotos } from './report-photos';
 import type { SignedReport } from './signed-report';
 import { type FailureReason, findFailureReason, type VerificationFailure } from './verify-report';
 
@@ -17,12 +17,13 @@ export interface PrintableReport extends SignedReport {
 
 interface GridLayout {
   columnCount: number;
-  photoHeightPoints: number;
+  /** Of each frame. A photo of another shape is letterboxed, never cropped. */
+  aspectRatio: string;
 }
 
-const LANDSCAPE_GRID: GridLayout = { columnCount: 2, photoHeightPoints: 199 };
-const PORTRAIT_GRID: GridLayout = { columnCount: 4, photoHeightPoints: 170 };
-const CLOSEUP_GRID: GridLayout = { columnCount: 3, photoHeightPoints: 130 };
+const LANDSCAPE_GRID: GridLayout = { columnCount: 2, aspectRatio: '4 / 3' };
+const PORTRAIT_GRID: GridLayout = { columnCount: 4, aspectRatio: '3 / 4' };
+const LANDSCAPE_CLOSEUP_GRID: GridLayout = { columnCount: 3, aspectRatio: '4 / 3' };
 
 const PLACEHOLDER_TEXTS: Record<FailureReason, string> = {
   missing: 'The signed photo is missing',
@@ -37,11 +38,11 @@ function renderPhoto(report: PrintableReport, photoId: string): Html {
 }
 
 /** Returns one block for each row, so that a page breaks only between rows. */
-function renderGridRows(figures: readonly Html[], { columnCount, photoHeightPoints }: GridLayout): Html[] {
+function renderGridRows(figures: readonly Html[], { columnCount, aspectRatio }: GridLayout): Html[] {
   return splitIntoChunks(figures, columnCount).map((rowFigures) => {
     const cells = Array.from({ length: columnCount }, (_, index) => rowFigures[index] ?? html`<div></div>`);
 
-    return html`<div class="photo-row" style="--photo-height: ${photoHeightPoints}pt">${cells}</div>`;
+    return html`<div class="photo-row" style="--aspect-ratio: ${aspectRatio}">${cells}</div>`;
   });
 }
 
@@ -69,12 +70,14 @@ export function renderMarksSection(report: PrintableReport): Html | null {
   const figures = report.checkIn.marks.map((mark) => renderMark(report, mark));
   if (figures.length === 0) return null;
 
-  return renderSection('Damage found before work began', renderGridRows(figures, CLOSEUP_GRID));
+  const closeups = report.checkIn.marks.flatMap((mark) => mark.closeup ?? []);
+  const layout = isMostlyPortrait(closeups) ? PORTRAIT_GRID : LANDSCAPE_CLOSEUP_GRID;
+
+  return renderSection('Damage found before work began', renderGridRows(figures, layout));
 }
 
 export function renderAnglePhotosSection(report: PrintableReport): Html {
   const photos = listAnglePhotos(report);
-  const portraitCount = photos.filter(({ width, height }) => height > width).length;
   const figures = photos.map(
     (photo) => html`
       <figure>
@@ -89,6 +92,6 @@ export function renderAnglePhotosSection(report: PrintableReport): Html {
 
   return renderSection(
     report.handBack ? 'Before and after' : 'Check-in photos',
-    renderGridRows(figures, portraitCount > photos.length / 2 ? PORTRAIT_GRID : LANDSCAPE_GRID),
+    renderGridRows(figures, isMostlyPortrait(photos) ? PORTRAIT_GRID : LANDSCAPE_GRID),
   );
 }

@@ -20,9 +20,9 @@ export const REPORT_PDF_STYLES = `
 .photo-row { display: flex; gap: 10pt; padding-bottom: 8pt; }
 .photo-row > * { flex: 1; min-width: 0; }
 .photo {
+  aspect-ratio: var(--aspect-ratio);
   background: #f3f3f3;
   display: block;
-  height: var(--photo-height);
   object-fit: contain;
   width: 100%;
 }

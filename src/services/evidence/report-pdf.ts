@@ -158,22 +158,27 @@ export async function renderReportHtml(context: ServiceContext, report: SignedRe
 
   const dataUrisByFileId = await readReportImages(context.platform, report, failures);
   const printableReport = { ...report, failures, dataUrisByFileId };
+  const sections = [
+    renderFailures(failures),
+    renderCustomerAndVehicle(checkIn.customer, checkIn.vehicle),
+    renderCodes(report),
+    renderChecklistAndDiagram(checkIn),
+    renderMarksSection(printableReport),
+    renderAnglePhotosSection(printableReport),
+    renderWaiverAndSignatures(printableReport),
+    renderAddenda(report.addenda),
+  ].filter((section) => section !== null);
 
   return renderPdfDocument({
     branding: await getPdfBranding(context),
     title: 'Condition report',
     details: [formatDateAtOffset(checkIn.signedAt, checkIn.utcOffsetMinutes)],
     styles: REPORT_PDF_STYLES,
-    body: [
-      renderFailures(failures),
-      renderCustomerAndVehicle(checkIn.customer, checkIn.vehicle),
-      renderCodes(report),
-      renderChecklistAndDiagram(checkIn),
-      renderMarksSection(printableReport),
-      renderAnglePhotosSection(printableReport),
-      renderWaiverAndSignatures(printableReport),
-      renderAddenda(report.addenda),
+    body: sections.slice(0, -1),
+    // The last section stays with the disclaimer, which would otherwise be alone on a page.
+    closing: [
+      sections.at(-1),
+      html`<p class="disclaimer muted small">${NOT_LEGAL_ADVICE_TEXT} ${CODE_EXPLANATION}</p>`,
     ],
-    closing: html`<p class="disclaimer muted small">${NOT_LEGAL_ADVICE_TEXT} ${CODE_EXPLANATION}</p>`,
   });
 }

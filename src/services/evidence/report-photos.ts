@@ -1,6 +1,6 @@
 import { ANGLE_LABELS } from '@/constants/labels';
 import { PHOTO_PHASE_LABELS } from '@/constants/report-text';
-import type { SignedAnglePhoto } from '@/schemas/report-snapshot';
+import type { SignedAnglePhoto, SignedPhoto } from '@/schemas/report-snapshot';
 import { describeMark } from '@/utils/describe-mark';
 import { formatDateTimeAtOffset, formatTimeAtOffset } from '@/utils/format-signed-time';
 import { joinDetails } from '@/utils/format-text';
@@ -40,6 +40,10 @@ export function listAnglePhotos({ checkIn, handBack }: ReportContent): LabelledA
     photo,
     ...handBackPhotos.filter(({ angle }) => angle === photo.angle),
   ]);
+}
+
+export function isMostlyPortrait(photos: readonly SignedPhoto[]): boolean {
+  return photos.filter(({ width, height }) => height > width).length > photos.length / 2;
 }
 
 export function listCloseups({ marks, utcOffsetMinutes }: UnsignedCheckIn): CaptionedPhoto[] {
