@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getSettings } from '@/db/repositories/settings-repository';
 import type { Settings } from '@/schemas/settings';
+import { getInvoicingSettings, type InvoicingSettings } from '@/services/settings/invoicing-settings';
 import { pickLogo, removeLogo } from '@/services/settings/logo';
 import { saveSettings } from '@/services/settings/save-settings';
 import { dismissSetup, getSetupProgress, type SetupProgress } from '@/services/settings/setup-progress';
@@ -11,6 +12,10 @@ import { useServiceQuery } from './use-service-query';
 
 export function useSettingsQuery(): UseQueryResult<Settings> {
   return useServiceQuery(['settings'], ({ database }) => getSettings(database));
+}
+
+export function useInvoicingSettingsQuery(): UseQueryResult<InvoicingSettings> {
+  return useServiceQuery(['invoicingSettings'], ({ database }) => getInvoicingSettings(database));
 }
 
 export function useUpdateSettings(): ServiceMutation<Partial<Settings>> {
