@@ -18,6 +18,8 @@ import { useRootNavigation } from '@/navigation/use-root-navigation';
 import type { TextQueueProgress } from '@/services/reminders/text-queue';
 import { formatCount, getFirstName, joinDetails } from '@/utils/format-text';
 
+import { ReminderSummary } from './reminder-summary';
+
 function TextQueueResult({ textedCount, skippedCount }: TextQueueProgress): ReactElement {
   const navigation = useRootNavigation();
   const { run: endQueue } = useEndTextQueue();
