@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PAYMENT_METHODS } from '@/domain/invoice';
+import { PAYMENT_METHODS, type PaymentKind } from '@/domain/invoice';
 import { formatMoney } from '@/domain/money';
 
 import { moneyField, optionalMoneyField } from './fields';
@@ -15,7 +15,7 @@ export const paymentFieldsSchema = z.object({
 });
 export type PaymentFields = z.infer<typeof paymentFieldsSchema>;
 
-const ZERO_AMOUNT_MESSAGE = 'Enter an amount above $0';
+const positiveCentsSchema = z.number().min(1, 'Enter an amount above $0');
 
 const baseFormSchema = paymentFieldsSchema.extend({
   cents: optionalMoneyField,
@@ -24,27 +24,32 @@ const baseFormSchema = paymentFieldsSchema.extend({
 });
 export type PaymentFormValues = z.input<typeof baseFormSchema>;
 
-/** The amount can be blank for a tip given on its own. */
-export const paymentFormSchema = baseFormSchema.refine(({ cents, tipCents }) => cents + tipCents > 0, {
-  path: ['cents'],
-  message: ZERO_AMOUNT_MESSAGE,
-});
+/** A tip given on its own has no amount. */
+export function createPaymentFormSchema(
+  kind: Exclude<PaymentKind, 'refund'>,
+): z.ZodType<PaymentFields, PaymentFormValues> {
+  const requiredAmountField = moneyField.pipe(positiveCentsSchema);
+
+  return kind === 'tip'
+    ? baseFormSchema.extend({ tipCents: requiredAmountField })
+    : baseFormSchema.extend({ cents: requiredAmountField });
+}
 
 /** The amount is typed as a positive number, and parsed to negative `cents`. */
 export function createRefundFormSchema(refundableCents: number): z.ZodType<PaymentFields, PaymentFormValues> {
-  const amountSchema = z
-    .number()
-    .min(1, ZERO_AMOUNT_MESSAGE)
-    .max(refundableCents, `You can refund up to ${formatMoney(refundableCents)}`);
+  const amountSchema = positiveCentsSchema.max(
+    refundableCents,
+    `You can refund up to ${formatMoney(refundableCents)}`,
+  );
 
   return baseFormSchema.extend({ cents: moneyField.pipe(amountSchema).transform((cents) => -cents) });
 }
 
 export function createDepositFormSchema(totalCents: number): z.ZodType<{ cents: number }, { cents: string }> {
-  const amountSchema = z
-    .number()
-    .min(1, ZERO_AMOUNT_MESSAGE)
-    .max(totalCents, `The deposit can’t be more than the ${formatMoney(totalCents)} total`);
+  const amountSchema = positiveCentsSchema.max(
+    totalCents,
+    `The deposit can’t be more than the ${formatMoney(totalCents)} total`,
+  );
 
   return z.object({ cents: moneyField.pipe(amountSchema) });
 }

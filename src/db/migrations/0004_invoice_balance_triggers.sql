@@ -35,3 +35,9 @@ CREATE TRIGGER `payments_update_invalidate_balance` AFTER UPDATE ON `payments`
 BEGIN
   UPDATE `invoice_balances` SET `state` = 'stale' WHERE `invoice_id` IN (OLD.`invoice_id`, NEW.`invoice_id`) AND `state` <> 'stale';
 END;
+--> statement-breakpoint
+-- A signature makes a job that another device deleted visible again, and its invoice with it.
+CREATE TRIGGER `report_snapshots_insert_invalidate_balance` AFTER INSERT ON `report_snapshots`
+BEGIN
+  UPDATE `invoice_balances` SET `state` = 'stale' WHERE `job_id` = NEW.`job_id` AND `state` <> 'stale';
+END;

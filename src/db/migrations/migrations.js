@@ -16,4 +16,4 @@ m0004
     }
   }
   
-// SQL checksum: 0acafb0a9db6579e
+// SQL checksum: ce865737cb1d8cac
