@@ -1,5 +1,6 @@
 import { deriveId } from './derive-id';
 import type { JobStatus } from './job';
+import { calculateTotals, type Line } from './pricing';
 
 export const PAYMENT_METHODS = ['cash', 'cardElsewhere', 'venmo', 'zelle', 'cashApp', 'check'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -41,6 +42,10 @@ export function getPaymentKind({ cents, isDeposit }: { cents: number; isDeposit:
   return isDeposit ? 'deposit' : 'payment';
 }
 
+export function sumTipCents(payments: readonly { tipCents: number }[]): number {
+  return payments.reduce((total, payment) => total + payment.tipCents, 0);
+}
+
 export function canRequestDeposit(jobStatus: JobStatus): boolean {
   return jobStatus === 'scheduled' || jobStatus === 'enRoute';
 }
@@ -58,13 +63,18 @@ export function getDepositDueCents(
 interface BilledJob {
   id: string;
   status: JobStatus;
-  lines: readonly { id: string; cents: number }[];
+  lines: readonly (Line & { id: string })[];
+  taxRateMilliPercent: number;
+  paidCents: number;
   balanceCents: number;
 }
 
 /** Returns the balance that `job` would have without its cancellation credit. */
 export function getUncancelledBalanceCents(job: BilledJob): number {
-  return job.balanceCents + getCreditCents(job.lines, getCancellationCreditId(job.id));
+  const creditId = getCancellationCreditId(job.id);
+  const otherLines = job.lines.filter((line) => line.id !== creditId);
+
+  return calculateTotals(otherLines, job.taxRateMilliPercent).totalCents - job.paidCents;
 }
 
 /** Returns the cancellation credit that `job` should have for its status and payments. */

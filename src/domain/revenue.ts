@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS, type PaymentMethod } from './invoice';
+import { PAYMENT_METHODS, type PaymentMethod, sumTipCents } from './invoice';
 import type { TimeRange } from './job-time';
 import { toLocalDate } from './local-date';
 import { sumCents } from './money';
@@ -78,7 +78,7 @@ export function summarizeRevenue(period: RevenuePeriod, payments: readonly Taxed
     refundCents: sumCents(payments.filter((payment) => payment.cents < 0)),
     taxCents,
     beforeTaxCents: totalCents - taxCents,
-    tipCents: payments.reduce((total, payment) => total + payment.tipCents, 0),
+    tipCents: sumTipCents(payments),
     intervals: splitPeriod(period).map((range) => ({ ...range, cents: sumCentsInRange(payments, range) })),
     methods: methods.filter(({ cents }) => cents !== 0).sort((first, second) => second.cents - first.cents),
   };

@@ -2,10 +2,8 @@ import { PAYMENT_METHOD_LABELS } from '@/constants/labels';
 import { PAYMENT_KIND_LABELS } from '@/constants/money-labels';
 import { getPaymentKind, type PaymentMethod } from '@/domain/invoice';
 import { parseLocalDate } from '@/domain/local-date';
-import { formatMoney } from '@/domain/money';
 
 import { formatDate } from './format-date';
-import { joinDetails } from './format-text';
 
 /** `Cash payment`, `Zelle deposit` or `Venmo refund` */
 export function formatPaymentTitle(payment: {
@@ -16,12 +14,8 @@ export function formatPaymentTitle(payment: {
   return `${PAYMENT_METHOD_LABELS[payment.method]} ${PAYMENT_KIND_LABELS[getPaymentKind(payment)].toLowerCase()}`;
 }
 
-/** `Jan 7, 2027 · plus $10.00 tip` */
-export function formatPaymentDetails({ paidOn, tipCents }: { paidOn: string; tipCents: number }): string {
-  return joinDetails([
-    formatDate(parseLocalDate(paidOn)),
-    tipCents > 0 ? `plus ${formatMoney(tipCents)} tip` : null,
-  ]);
+export function formatPaymentDate({ paidOn }: { paidOn: string }): string {
+  return formatDate(parseLocalDate(paidOn));
 }
 
 /** Returns an invoice's headline amount and its label. */

@@ -11,22 +11,25 @@ import type { Payment } from '@/db/schema/invoice-tables';
 import { getPaymentKind } from '@/domain/invoice';
 import { formatMoney } from '@/domain/money';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
-import { formatPaymentDetails, formatPaymentTitle } from '@/utils/format-invoice';
+import { formatPaymentDate, formatPaymentTitle } from '@/utils/format-invoice';
+import { joinDetails } from '@/utils/format-text';
 
 function PaymentRow({ payment }: { payment: Payment }): ReactElement {
   const navigation = useRootNavigation();
   const title = formatPaymentTitle(payment);
-  const amount = formatMoney(payment.cents);
+  const kind = getPaymentKind(payment);
+  const amount = formatMoney(kind === 'tip' ? payment.tipCents : payment.cents);
+  const tipText = kind !== 'tip' && payment.tipCents > 0 ? `plus ${formatMoney(payment.tipCents)} tip` : null;
 
   return (
     <ListRow
       title={title}
-      subtitle={formatPaymentDetails(payment)}
+      subtitle={joinDetails([formatPaymentDate(payment), tipText])}
       accessibilityLabel={`${title}, ${amount}`}
       onPress={() =>
         navigation.navigate('PaymentEditor', {
           invoiceId: payment.invoiceId,
-          kind: getPaymentKind(payment),
+          kind,
           payment,
         })
       }

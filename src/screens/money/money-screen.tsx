@@ -31,7 +31,7 @@ export function MoneyScreen(): ReactElement {
           values={SECTIONS}
           getLabel={(value) => value}
           selectedValue={section}
-          onSelect={setSection}
+          onSelect={(value) => setSection(value)}
         />
       </Toolbar>
       {section === 'Revenue' && (

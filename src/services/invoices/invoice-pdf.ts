@@ -2,6 +2,7 @@ import QRCode from 'qrcode';
 
 import { PAYMENT_LINK_LABELS } from '@/constants/money-labels';
 import { getInvoice, type InvoiceSummary } from '@/db/repositories/invoice-repository';
+import { getPaymentKind, sumTipCents } from '@/domain/invoice';
 import { formatMoney } from '@/domain/money';
 import type { PaymentLink } from '@/domain/payment-links';
 import { type Html, html, trustMarkup } from '@/services/pdf/html';
@@ -18,7 +19,7 @@ import type { PdfMessage } from '@/services/pdf/send-pdf';
 import type { ServiceContext } from '@/services/service-context';
 import { splitIntoChunks } from '@/utils/collections';
 import { formatDate } from '@/utils/format-date';
-import { describeBalance, formatPaymentDetails, formatPaymentTitle } from '@/utils/format-invoice';
+import { describeBalance, formatPaymentDate, formatPaymentTitle } from '@/utils/format-invoice';
 import { joinDetails } from '@/utils/format-text';
 
 import { buildInvoiceMessage, getPaymentRequest, type PaymentRequest } from './payment-request';
@@ -30,7 +31,7 @@ const INVOICE_STYLES = `
 .balance-amount { font-size: 18pt; font-weight: 700; white-space: nowrap; }
 .payment-links { display: flex; }
 .payment-link { padding: 0 6pt; text-align: center; width: 33.3%; }
-.payment-link svg { display: block; height: 126pt; margin: 0 auto; width: 126pt; }
+.payment-link svg { display: block; height: 112pt; margin: 0 auto; width: 112pt; }
 `;
 
 function getDocumentTitle({ status, number }: InvoiceSummary): string {
@@ -38,26 +39,24 @@ function getDocumentTitle({ status, number }: InvoiceSummary): string {
 }
 
 function renderPaymentRows({ payments }: InvoiceSummary): Html[] {
-  return payments.map((payment) =>
-    renderAmountRow(
-      joinDetails([formatPaymentTitle(payment), formatPaymentDetails(payment)]),
-      -payment.cents,
-    ),
-  );
+  return payments
+    .filter((payment) => getPaymentKind(payment) !== 'tip')
+    .map((payment) =>
+      renderAmountRow(joinDetails([formatPaymentTitle(payment), formatPaymentDate(payment)]), -payment.cents),
+    );
 }
 
 function renderBalance(invoice: InvoiceSummary): Html {
   const { label, cents } = describeBalance(invoice);
-  const depositLine = html`<p>
-    Deposit due now: <span class="strong">${formatMoney(invoice.depositDueCents)}</span>
-  </p>`;
+  const tipCents = sumTipCents(invoice.payments);
 
   return html`
     <section class="keep-together">
       <div class="balance">
         <div>
           <p class="strong">${label}</p>
-          ${invoice.depositDueCents > 0 && depositLine}
+          ${invoice.depositDueCents > 0 && html`<p>Deposit due now: ${formatMoney(invoice.depositDueCents)}</p>`}
+          ${tipCents > 0 && html`<p class="muted">Plus a ${formatMoney(tipCents)} tip. Thank you!</p>`}
         </div>
         <p class="balance-amount accent">${formatMoney(cents)}</p>
       </div>
