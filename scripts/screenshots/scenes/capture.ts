@@ -74,6 +74,7 @@ export const scenes: Scene[] = [
 
       await openRoute(page, 'Job', { jobId: getDemoId('job', 'dana-today') });
       await pressControls(page, 'Start check-in');
+      await getControl(page, 'Take photos').waitFor();
       await captureScreen('01-checklist');
       await pressControls(page, 'Yes');
       await fillField(page, 'Which lights?', 'Tire pressure');

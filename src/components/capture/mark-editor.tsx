@@ -1,7 +1,4 @@
-import IconArrowsMove from '@tabler/icons-react-native/IconArrowsMove';
 import IconCamera from '@tabler/icons-react-native/IconCamera';
-import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -73,6 +70,14 @@ export function MarkEditor({ body, mark, markNumber, onMove, onClose }: MarkEdit
   if (isCameraOpen)
     return <CloseupCamera mark={mark} description={description} onClose={() => setIsCameraOpen(false)} />;
 
+  const footer = (
+    <Row align="stretch">
+      <Button label="Remove" variant="outline" size="large" fill onPress={confirmRemoval} />
+      <Button label="Move" variant="outline" size="large" fill onPress={() => leaveEditor(onMove)} />
+      <Button label="Done" size="large" fill onPress={closeEditor} />
+    </Row>
+  );
+
   return (
     <StepLayout
       title={`Mark ${markNumber}`}
@@ -80,7 +85,7 @@ export function MarkEditor({ body, mark, markNumber, onMove, onClose }: MarkEdit
       onBack={closeEditor}
       onClose={closeEditor}
     >
-      <ScrollBody footer={<Button label="Done" icon={IconCheck} size="large" onPress={closeEditor} />}>
+      <ScrollBody footer={footer}>
         {closeupPhoto && (
           <Touchable
             accessibilityLabel="View close-up"
@@ -120,24 +125,6 @@ export function MarkEditor({ body, mark, markNumber, onMove, onClose }: MarkEdit
           size="large"
           onPress={() => updateMark.run({ id, isInterior: !mark.isInterior })}
         />
-        <Row align="stretch">
-          <Button
-            label="Move"
-            icon={IconArrowsMove}
-            variant="outline"
-            size="large"
-            fill
-            onPress={() => leaveEditor(onMove)}
-          />
-          <Button
-            label="Remove"
-            icon={IconTrash}
-            variant="outline"
-            size="large"
-            fill
-            onPress={confirmRemoval}
-          />
-        </Row>
       </ScrollBody>
     </StepLayout>
   );

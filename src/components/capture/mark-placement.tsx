@@ -12,6 +12,7 @@ import { useAddMark, useUpdateMark } from '@/hooks/use-report-draft';
 import { useServices } from '@/hooks/use-services';
 import type { OpenCheckIn } from '@/services/capture/load-check-in';
 import { describeDraftMark } from '@/utils/describe-mark';
+import { formatCount } from '@/utils/format-text';
 
 import { DamageTypeGrid } from './damage-type-grid';
 import { DiagramLayout, DiagramPanel } from './diagram-layout';
@@ -138,8 +139,8 @@ export function MarkPlacement({
 
   return (
     <StepLayout
-      title="Mark damage"
-      subtitle={movingMark ? undefined : 'Tap to add a mark'}
+      title="Damage"
+      subtitle={marks.length > 0 ? formatCount(marks.length, 'mark') : 'None marked'}
       step="diagram"
       onBack={handleBack}
     >

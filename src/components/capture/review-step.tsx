@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/notice';
 import type { Checklist, WizardStep } from '@/domain/report';
 import type { OpenCheckIn } from '@/services/capture/load-check-in';
 import { describeChecklist } from '@/utils/describe-checklist';
+import { describeDraftMark } from '@/utils/describe-mark';
 import { formatCount } from '@/utils/format-text';
 
 import { SigningButtons } from './signing-buttons';
@@ -24,8 +25,14 @@ interface ReviewStepProps {
 
 function summarizeChecklist(checklist: Checklist): string {
   return describeChecklist(checklist)
-    .map(({ label, value }) => `${label}: ${value}`)
+    .map(({ label, value, note }) => `${label}: ${note || value}`)
     .join('\n');
+}
+
+function summarizeMarks({ body, draft }: OpenCheckIn): string {
+  if (draft.marks.length === 0) return 'None marked';
+
+  return draft.marks.map((mark, index) => `${index + 1}. ${describeDraftMark(body, mark)}`).join('\n');
 }
 
 /** The detailer's last look before the check-in is signed. */
@@ -64,7 +71,7 @@ export function ReviewStep({ checkIn, onOpenStep }: ReviewStepProps): ReactEleme
           <ListRow
             icon={IconCar}
             title="Damage"
-            subtitle={draft.marks.length > 0 ? formatCount(draft.marks.length, 'mark') : 'None marked'}
+            subtitle={summarizeMarks(checkIn)}
             size="large"
             onPress={openDiagram}
           />

@@ -1,6 +1,6 @@
 import { DIAGRAM_HEIGHT, DIAGRAM_WIDTH, type DiagramBody } from './diagram-body';
 import { getDiagramShapes } from './diagram-shapes';
-import { getDistanceToPolygon } from './polygon';
+import { getDistanceToOutline, isPointInPolygon } from './polygon';
 
 /**
  * Returns the name of the topmost panel at the position, such as "left front door", or of the nearest panel.
@@ -8,15 +8,14 @@ import { getDistanceToPolygon } from './polygon';
  */
 export function getPanelName(body: DiagramBody, x: number, y: number): string {
   const point = { x: x * DIAGRAM_WIDTH, y: y * DIAGRAM_HEIGHT };
-  let nearest = { panelName: '', distance: Infinity };
+  const panels = getDiagramShapes(body).flatMap(({ panelName, points }) =>
+    panelName ? [{ panelName, points }] : [],
+  );
 
-  for (const { panelName, points } of getDiagramShapes(body)) {
-    if (panelName === null) continue;
+  const topmostPanel = panels.findLast(({ points }) => isPointInPolygon(point, points));
+  if (topmostPanel) return topmostPanel.panelName;
 
-    const distance = getDistanceToPolygon(point, points);
-    // On a tie the later shape wins, because it is painted on top.
-    if (distance <= nearest.distance) nearest = { panelName, distance };
-  }
-
-  return nearest.panelName;
+  return panels
+    .map(({ panelName, points }) => ({ panelName, distance: getDistanceToOutline(point, points) }))
+    .reduce((nearest, panel) => (panel.distance <= nearest.distance ? panel : nearest)).panelName;
 }

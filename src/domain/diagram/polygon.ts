@@ -82,11 +82,17 @@ function isEdgeRightOfPoint(point: Point, start: Point, end: Point): boolean {
   return interpolatePoint(start, end, (point.y - start.y) / (end.y - start.y)).x > point.x;
 }
 
-/** Returns 0 when `point` is inside `polygon` by the even-odd rule, otherwise the distance to its outline. */
-export function getDistanceToPolygon(point: Point, polygon: readonly Point[]): number {
-  const edges = polygon.map((end, index) => ({ start: polygon.at(index - 1) ?? end, end }));
-  const crossingCount = edges.filter(({ start, end }) => isEdgeRightOfPoint(point, start, end)).length;
-  if (crossingCount % 2 === 1) return 0;
+/** By the even-odd rule. */
+export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
+  const crossings = polygon.filter((end, index) =>
+    isEdgeRightOfPoint(point, polygon.at(index - 1) ?? end, end),
+  );
 
-  return Math.min(...edges.map(({ start, end }) => getDistanceToEdge(point, start, end)));
+  return crossings.length % 2 === 1;
+}
+
+export function getDistanceToOutline(point: Point, polygon: readonly Point[]): number {
+  return Math.min(
+    ...polygon.map((end, index) => getDistanceToEdge(point, polygon.at(index - 1) ?? end, end)),
+  );
 }

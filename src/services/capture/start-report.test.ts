@@ -3,8 +3,10 @@ import { findLatestReport } from '@/db/repositories/report-draft-repository';
 import { jobs } from '@/db/schema/job-tables';
 import { RecordNotFoundError } from '@/domain/errors';
 import { PaidFeatureError } from '@/domain/tier';
+import { recordPayment } from '@/services/payments/record-payment';
 import { insertTestJob } from '@tests/support/builders';
 import { insertTestSignedReport } from '@tests/support/evidence-builders';
+import { insertTestInvoice } from '@tests/support/invoice-builders';
 import { createTestContext, grantPaidTier } from '@tests/support/test-context';
 
 import { startReport } from './start-report';
@@ -72,4 +74,13 @@ test('refuses a deleted job', async () => {
   await deleteRecord(database, jobs, job.id);
 
   await expect(startReport(database, job.id)).rejects.toThrow(RecordNotFoundError);
+});
+
+test('starts a job with a payment that another device deleted', async () => {
+  const { database, job } = await createJobContext();
+  const invoice = await insertTestInvoice(database, { jobId: job.id });
+  await recordPayment(database, { invoiceId: invoice.id, cents: 5000, method: 'cash' });
+  await deleteRecord(database, jobs, job.id);
+
+  expect(await startReport(database, job.id)).toMatchObject({ jobId: job.id });
 });

@@ -1,5 +1,5 @@
 import type { Database } from '@/db/database';
-import { getJobSummary } from '@/db/repositories/job-summary-repository';
+import { getJobSummary, isJobDeletable } from '@/db/repositories/job-summary-repository';
 import { findLatestReport, insertReport, isJobCheckedIn } from '@/db/repositories/report-draft-repository';
 import type { Report } from '@/db/schema/report-tables';
 import { RecordNotFoundError, UserFacingError } from '@/domain/errors';
@@ -10,7 +10,10 @@ export function startReport(database: Database, jobId: string): Promise<Report> 
   return database.runTransaction(async (transaction) => {
     const job = await getJobSummary(transaction, jobId);
 
-    if (job.deletedAt !== null) throw new RecordNotFoundError('jobs', jobId);
+    // A job with a payment stays usable after another device deleted it.
+    if (job.deletedAt !== null && (await isJobDeletable(transaction, jobId))) {
+      throw new RecordNotFoundError('jobs', jobId);
+    }
     if (job.status === 'cancelled') {
       throw new UserFacingError(
         `job ${jobId} is cancelled`,
