@@ -1,33 +1,10 @@
-import type { Page } from 'playwright-core';
-
 import { getDemoId } from '@dev/demo/demo-ids';
 
+import { movePointerTo, takePhotos, tapDiagram } from '../../support/capture-steps';
 import { fillField, getControl, openRoute, pressControls } from '../../support/preview-page';
 import type { Scene, SceneContext } from '../scene';
 
 const MIN_TABLET_WIDTH = 700;
-
-async function takePhotos(page: Page, firstAngle: number, lastAngle: number): Promise<void> {
-  for (let angle = firstAngle; angle <= lastAngle; angle += 1) {
-    await pressControls(page, 'Take photo');
-    await page.getByText(`· ${angle} of 8`).waitFor({ state: 'hidden' });
-  }
-}
-
-/** `x` and `y` are fractions of the diagram's size. */
-async function movePointerTo(page: Page, x: number, y: number): Promise<void> {
-  await getControl(page, 'Vehicle diagram').hover();
-  const box = await getControl(page, 'Vehicle diagram').boundingBox();
-  if (!box) throw new Error('the vehicle diagram is not visible');
-
-  await page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 4 });
-}
-
-async function tapDiagram(page: Page, x: number, y: number): Promise<void> {
-  await movePointerTo(page, x, y);
-  await page.mouse.down();
-  await page.mouse.up();
-}
 
 /** Captures the screen, and on a tablet its landscape layout too. */
 async function captureOrientations({ page, captureScreen }: SceneContext, name: string): Promise<void> {
