@@ -9,7 +9,7 @@ import { getSignedReport } from '@/services/evidence/signed-report';
 import { listSnapshotFiles } from '@/services/evidence/snapshot-validation';
 import { insertTestCustomer, insertTestJob } from '@tests/support/builders';
 import { createChromiumImages, renderNoisyPhoto } from '@tests/support/chromium-images';
-import { insertTestSignedReport } from '@tests/support/evidence-builders';
+import { insertConflictingSnapshot, insertTestSignedReport } from '@tests/support/evidence-builders';
 import { printWithChromium } from '@tests/support/print-with-chromium';
 import { createTestContext } from '@tests/support/test-context';
 
@@ -17,11 +17,11 @@ import { launchChromium } from '../../scripts/support/chromium';
 
 const OUTPUT_DIRECTORY = 'screenshots/pdf';
 const CUSTOMER_NAME = '<b>Nguyễn</b> & 测试';
-const LONG_ADDENDUM =
+const LONG_TEXT =
   `Тест اختبار ${'The customer called about the left door. '.repeat(50)}`.slice(0, 1996) + ' END';
 const LANDSCAPE_PHOTO = { width: 800, height: 600, noiseOpacity: 0.02 };
 const PORTRAIT_PHOTO = { width: 600, height: 800, noiseOpacity: 0.02 };
-const DETAILED_PHOTO = { width: 2048, height: 1536, noiseOpacity: 0.3 };
+const DETAILED_PHOTO = { width: 2048, height: 1536, noiseOpacity: 0.5 };
 
 let browser;
 let page;
@@ -86,7 +86,7 @@ describe.each([
   beforeAll(async () => {
     const fixture = await createReport({ photoOptions, markCount: 12 });
     report = fixture.report;
-    await addAddendum(fixture.context.database, report.id, LONG_ADDENDUM);
+    await addAddendum(fixture.context.database, report.id, LONG_TEXT);
     printed = await printReport(fixture.context, report.id, `report-${orientation}.pdf`);
   });
 
@@ -150,6 +150,24 @@ test('ends a report without addenda on the page of its signatures', async () => 
   const printed = await printReport(context, report.id, 'report-typical.pdf');
 
   expect(printed.pages.at(-1).text).toContain('Hand-back signature');
+});
+
+test('splits no photo when the notes and the waiver are very long', async () => {
+  const { context, report } = await createReport({
+    photoOptions: PORTRAIT_PHOTO,
+    state: 'checkedIn',
+    markCount: 3,
+  });
+  await insertConflictingSnapshot(context, report.checkIn, {
+    signedAt: report.checkIn.signedAt - 1,
+    waiverText: LONG_TEXT.repeat(4),
+    marks: JSON.parse(report.checkIn.content).marks.map((mark) => ({ ...mark, note: LONG_TEXT })),
+  });
+
+  const printed = await printReport(context, report.id, 'report-long-text.pdf');
+
+  expect(printed.text.match(/END/g)).toHaveLength(7);
+  expect(countDrawnPhotos(printed)).toBe(11);
 });
 
 test('leaves a replaced photo out of a check-in report', async () => {

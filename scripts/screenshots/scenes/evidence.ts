@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { ANGLES } from '@/domain/report';
 import { getDemoId } from '@dev/demo/demo-ids';
 
 import { fillField, openRoute, pressControls } from '../../support/preview-page';
@@ -59,6 +60,22 @@ export const scenes: Scene[] = [
       await fillField(page, 'Code', 'k7q2m xd4ta');
       await pressControls(page, 'Find report');
       await captureScreen('find');
+    },
+  },
+  {
+    name: 'evidence-review',
+    data: 'demo',
+    async run({ page, captureScreen }) {
+      await openRoute(page, 'HandBack', { jobId: getDemoId('job', 'shah-today') });
+      for (const angle of ANGLES) {
+        await page.getByText(`· ${angle} of 8`).waitFor();
+        await pressControls(page, 'Take photo');
+      }
+
+      await pressControls(page, 'Hand to customer');
+      await captureScreen('hand-back');
+      await scrollToHeading(page, 'What you confirm');
+      await captureScreen('statement');
     },
   },
 ];

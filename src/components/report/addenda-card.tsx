@@ -13,7 +13,7 @@ export function AddendaCard({ addenda }: { addenda: readonly Addendum[] }): Reac
   return (
     <SectionCard icon={IconNotes} title="Addenda">
       {addenda.map(({ id, text, createdAt }) => (
-        <Column key={id}>
+        <Column key={id} accessible accessibilityLabel={`${formatDateTime(createdAt)}: ${text}`}>
           <Text selectable weight="medium">
             {text}
           </Text>

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
-import type { ReportPhase, Signer } from '@/domain/report';
+import type { ReportPhase } from '@/domain/report';
 import { useReviewContentQuery } from '@/hooks/use-signed-report';
 import type { ReportContent } from '@/services/evidence/unsigned-report';
 import { formatCount, formatVehicleName, getFirstName } from '@/utils/format-text';
@@ -20,26 +20,20 @@ import { MarkList } from './mark-list';
 interface ReportReviewProps {
   reportId: string;
   phase: ReportPhase;
-  /** Whom the heading addresses. */
-  signerRole?: Signer['role'];
   onOpenPhoto(selection: PhotoSelection): void;
 }
 
-function getHeading(
-  { checkIn, handBack }: ReportContent,
-  signerRole: Signer['role'],
-): { title: string; message: string } {
+function getHeading({ checkIn, handBack }: ReportContent): { title: string; message: string } {
   const vehicleName = formatVehicleName(checkIn.vehicle);
   const firstName = getFirstName(checkIn.customer.name);
   const markCountText = formatCount(checkIn.marks.length, 'mark');
 
-  if (signerRole === 'detailer')
-    return { title: vehicleName, message: `${markCountText} before work began.` };
-  if (handBack)
+  if (handBack) {
     return {
       title: `${firstName}, we’re all done`,
       message: `Here is your ${vehicleName} before and after.`,
     };
+  }
   if (checkIn.marks.length === 0) {
     return {
       title: `${firstName}, we marked no damage`,
@@ -54,17 +48,12 @@ function getHeading(
 }
 
 /** Everything that the signature of `phase` covers, as cards for a scrolling column. */
-export function ReportReview({
-  reportId,
-  phase,
-  signerRole = 'customer',
-  onOpenPhoto,
-}: ReportReviewProps): ReactElement {
+export function ReportReview({ reportId, phase, onOpenPhoto }: ReportReviewProps): ReactElement {
   const reviewQuery = useReviewContentQuery(reportId, phase);
 
   function renderReview(report: ReportContent): ReactElement {
     const { checkIn, handBack } = report;
-    const { title, message } = getHeading(report, signerRole);
+    const { title, message } = getHeading(report);
     const markList = checkIn.marks.length > 0 && <MarkList checkIn={checkIn} onOpenPhoto={onOpenPhoto} />;
 
     return (

@@ -24,6 +24,8 @@ interface GridLayout {
 const LANDSCAPE_GRID: GridLayout = { columnCount: 2, aspectRatio: '4 / 3' };
 const PORTRAIT_GRID: GridLayout = { columnCount: 4, aspectRatio: '3 / 4' };
 const LANDSCAPE_CLOSEUP_GRID: GridLayout = { columnCount: 3, aspectRatio: '4 / 3' };
+// In a narrow column, the longest notes would be taller than a page.
+const MAX_NARROW_NOTE_LENGTH = 300;
 
 const PLACEHOLDER_TEXTS: Record<FailureReason, string> = {
   missing: 'The signed photo is missing',
@@ -66,12 +68,19 @@ function renderMark(report: PrintableReport, mark: SignedMark): Html {
   `;
 }
 
+function selectMarksLayout(marks: readonly SignedMark[]): GridLayout {
+  if (marks.some(({ note }) => note.length > MAX_NARROW_NOTE_LENGTH)) return LANDSCAPE_GRID;
+
+  return isMostlyPortrait(marks.flatMap((mark) => mark.closeup ?? []))
+    ? PORTRAIT_GRID
+    : LANDSCAPE_CLOSEUP_GRID;
+}
+
 export function renderMarksSection(report: PrintableReport): Html | null {
   const figures = report.checkIn.marks.map((mark) => renderMark(report, mark));
   if (figures.length === 0) return null;
 
-  const closeups = report.checkIn.marks.flatMap((mark) => mark.closeup ?? []);
-  const layout = isMostlyPortrait(closeups) ? PORTRAIT_GRID : LANDSCAPE_CLOSEUP_GRID;
+  const layout = selectMarksLayout(report.checkIn.marks);
 
   return renderSection('Damage found before work began', renderGridRows(figures, layout));
 }
