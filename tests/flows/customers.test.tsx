@@ -282,6 +282,14 @@ describe('importing', () => {
     expect(screen.getByText('Last visit Feb 1, 2026')).toBeOnTheScreen();
   });
 
+  test('feeds the last visit to Reminders', async () => {
+    await chooseCsvFile('Name,Phone,Last visit\nSam Ortiz,5125550111,2026-10-09');
+
+    await pressControls('Import 1 customer', 'Reminders');
+
+    expect(screen.getByText('Sam Ortiz')).toBeOnTheScreen();
+  });
+
   test('says what to do about a refused file', async () => {
     await chooseCsvFile('Phone\n5125550111');
 

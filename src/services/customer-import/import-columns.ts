@@ -1,13 +1,9 @@
 /** The headers that each field is read from, best first, as `toHeaderKey` normalizes them. */
 const FIELD_HEADERS = {
-  fullName: [
-    /^(display|customer|client)(full)?name$/,
-    /^(name|customer|client)s?$/,
-    /^(full|contact)name$/,
-    /^(contact|owner|ownername)$/,
-  ],
+  fullName: [/^(display|customer|client)(full)?name$/, /^(name|customer|client)s?$/, /^(full|contact)name$/],
   firstName: [/^(customer|client|contact)?(first|given|f)name$/, /^first$/],
   lastName: [/^(customer|client|contact)?(last|family|sur|l)name$/, /^last$/],
+  contactName: [/^(contact|owner|ownername)$/],
   company: [/^(company|business|organization1?)(name)?$/],
   phone: [
     /^(mobile|cell|textmessageenabled)(phone)?(number|no)?s?$/,
@@ -65,7 +61,11 @@ export interface ImportColumns {
 }
 
 function toHeaderKey(header: string): string {
-  return header.toLowerCase().replace(/[^a-z\d]/g, '');
+  // Without the replacement, `Customer #` would read as the name column `Customer`.
+  return header
+    .toLowerCase()
+    .replace('#', 'number')
+    .replace(/[^a-z\d]/g, '');
 }
 
 function findColumns(headerKeys: readonly string[], patterns: readonly RegExp[]): number[] {

@@ -36,6 +36,8 @@ test.each([
 describe('values', () => {
   test.each([
     ['First name,Last name,Company\n,,Reyes Realty', 'Reyes Realty'],
+    ['Customer #,First name,Last name\n1042,Dana,Reyes', 'Dana Reyes'],
+    ['Contact,First name,Last name\nBy text,Dana,Reyes', 'Dana Reyes'],
     ['Name,Surname\nDana,Reyes', 'Dana Reyes'],
     ['Name,Name\n,Dana Reyes', 'Dana Reyes'],
     ['Name\nTotal Auto Care', 'Total Auto Care'],

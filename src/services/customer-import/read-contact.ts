@@ -28,7 +28,9 @@ function readName(row: RowReader): string {
   const isFullNamePartial = row.columns.fields.firstName.length === 0 && !fullName.includes(lastName);
   if (isFullNamePartial) return `${fullName} ${lastName}`.trim();
 
-  return fullName || `${firstName} ${lastName}`.trim() || row.readField('company');
+  return (
+    fullName || `${firstName} ${lastName}`.trim() || row.readField('contactName') || row.readField('company')
+  );
 }
 
 /** Returns the row's distinct numbers without faxes, mobile numbers first because the app sends texts. */
