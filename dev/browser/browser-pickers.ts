@@ -11,12 +11,14 @@ function openFileChooser(): Promise<File | undefined> {
   });
 }
 
-/** Picks through the browser's file chooser. */
+/** Picks through the browser's file chooser, unless a script has set `nextFile`. */
 export class BrowserPickers extends FakePickers {
   override async pickFile(): Promise<PickedFile | null> {
-    const file = await openFileChooser();
-    this.nextFile = file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null;
+    const file = this.nextFile ? undefined : await openFileChooser();
+    if (file) this.nextFile = { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 
-    return super.pickFile();
+    const pickedFile = await super.pickFile();
+    this.nextFile = null;
+    return pickedFile;
   }
 }

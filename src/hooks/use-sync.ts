@@ -1,6 +1,7 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { listDuplicateInvoiceNumbers } from '@/db/repositories/invoice-number-repository';
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { RootParamList } from '@/navigation/route-types';
 import { runSync } from '@/services/sync/run-sync';
@@ -36,6 +37,12 @@ export function isSyncPaused(): boolean {
 
 export function useSyncStatusQuery(): UseQueryResult<SyncStatus> {
   return useServiceQuery(SYNC_STATUS_QUERY_KEY, ({ database }) => getSyncStatus(database));
+}
+
+export function useDuplicateInvoiceNumbersQuery(): UseQueryResult<string[]> {
+  return useServiceQuery(['duplicateInvoiceNumbers'], ({ database }) =>
+    listDuplicateInvoiceNumbers(database),
+  );
 }
 
 /** Returns a function that syncs if sync is on. It never rejects: a problem is shown in the sync status. */

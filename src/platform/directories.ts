@@ -8,7 +8,7 @@ export interface PickedDirectory {
 export interface DirectoryFile {
   /** Identifies the file within its directory. */
   id: string;
-  /** Null for a provider with opaque document IDs, such as Google Drive on Android. */
+  /** Null when only an opaque document ID is known, as Google Drive has on Android. */
   name: string | null;
 }
 

@@ -6,6 +6,7 @@ import type { MergeResult } from '@/services/archive/merge-archive';
 import type { ArchivePreview } from '@/services/backup/restore-session';
 
 import { ArchiveContentsCard } from './archive-contents-card';
+import { DuplicateNumbersCard } from './duplicate-numbers-card';
 import { OutcomeCard } from './outcome-card';
 
 interface RestoreDoneBodyProps {
@@ -26,6 +27,7 @@ export function RestoreDoneBody({ preview, result, onDone }: RestoreDoneBodyProp
         }
       />
       <ArchiveContentsCard contents={preview.contents} byteSize={preview.byteSize} />
+      <DuplicateNumbersCard />
     </ScrollBody>
   );
 }

@@ -1,17 +1,27 @@
 import { Directory, File } from 'expo-file-system';
 
-import type { Directories, OpenDirectory } from '@/platform/directories';
+import type { Directories, DirectoryFile, OpenDirectory } from '@/platform/directories';
 
-import { directoryAccessModule } from '../../../modules/directory-access';
+import { directoryAccessModule, directoryListingModule } from '../../../modules/directory-access';
 import { createBookmarkDirectories } from './bookmark-directories';
 import { copyExternalFile } from './copy-external-file';
 
-/** expo-file-system derives `name` from the URI, so a name without an extension is an opaque document ID. */
-function getFileName(file: File): string | null {
+function toDirectoryFile(listedFile: File): DirectoryFile {
   // iOS lists a file that is not downloaded as `.NAME.icloud`.
-  const name = file.name.replace(/^\.(.+)\.icloud$/, '$1');
+  const { uri, name } = new File(listedFile.uri.replace(/\/\.([^/]+)\.icloud$/, '/$1'));
 
-  return /\.\w{1,10}$/.test(name) ? name : null;
+  // `name` is derived from the URI, so a name without an extension is an opaque document ID.
+  return { id: uri, name: /\.\w{1,10}$/.test(name) ? name : null };
+}
+
+async function listFiles(directory: Directory): Promise<DirectoryFile[]> {
+  // On Android, `list` blocks JavaScript for one provider query per file, and sync adds files daily.
+  if (directoryListingModule) return directoryListingModule.listDocuments(directory.uri);
+
+  return directory
+    .list()
+    .filter((entry) => entry instanceof File)
+    .map(toDirectoryFile);
 }
 
 function getDirectoryName(directory: Directory): string | null {
@@ -27,8 +37,7 @@ async function moveFileIn(directory: Directory, sourceUri: string): Promise<stri
   // `move` copies natively, deletes the source, and changes `file.uri` to that of the new document.
   await file.move(directory);
 
-  // The constructor normalizes the URI as it does for `list`.
-  return new File(file.uri).uri;
+  return file.uri;
 }
 
 /** Android keeps access to a picked directory across launches; iOS ends it with the process. */
@@ -49,11 +58,7 @@ const fileSystemDirectories: Directories = {
 
     return {
       reference,
-      listFiles: async () =>
-        directory
-          .list()
-          .filter((entry) => entry instanceof File)
-          .map((file) => ({ id: file.uri, name: getFileName(file) })),
+      listFiles: () => listFiles(directory),
       getByteSize: async (fileId) => new File(fileId).size || null,
       copyFileOut: (fileId, destinationUri) => copyExternalFile(fileId, destinationUri),
       moveFileIn: (sourceUri) => moveFileIn(directory, sourceUri),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ArchiveErrorCard } from '@/components/backup/archive-error-card';
 import { ArchiveProgressBody } from '@/components/backup/archive-progress-body';
+import { DuplicateNumbersCard } from '@/components/backup/duplicate-numbers-card';
 import { SendChangesCard } from '@/components/backup/send-changes-card';
 import { SyncDirectoryCard } from '@/components/backup/sync-directory-card';
 import { SyncStatusCard } from '@/components/backup/sync-status-card';
@@ -55,8 +56,13 @@ export function SyncScreen(): ReactElement {
         <>
           <ArchiveErrorCard title="No changes were sent" error={error} />
           {status.directory && <SyncStatusCard status={status} isSyncing={isSyncing} />}
-          <SyncDirectoryCard directory={status.directory} onChooseDirectory={chooseDirectory} onTurnOff={turnOff} />
+          <SyncDirectoryCard
+            directory={status.directory}
+            onChooseDirectory={chooseDirectory}
+            onTurnOff={turnOff}
+          />
           <SendChangesCard onSend={sendChanges} />
+          <DuplicateNumbersCard />
         </>
       )}
     </DetailLayout>

@@ -77,6 +77,8 @@ export async function verifyArchive(
 ): Promise<VerifiedArchive> {
   const verified: VerifiedArchive = { chunks: [], returnableFileIds: new Set() };
   const readNextEntry = createEntryIterator(source, directory);
+  // Skips the header, which `openArchive` has checked.
+  await readNextEntry();
 
   async function readVerifiedEntry(
     entry: ZipEntry,

@@ -25,6 +25,8 @@ interface PullRequest {
 
 interface Pull extends PullRequest, ServiceContext {
   knownFiles: Map<string, SyncFile>;
+  /** The `getArchiveKey` of each archive that is merged, in full or in part. */
+  mergedKeys: Set<string>;
 }
 
 const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
@@ -32,13 +34,16 @@ const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 const MAX_SYNC_FILE_BYTES = SYNC_ARCHIVE_LIMITS.maxBytes + 2 * MAX_ENTRY_BYTES;
 const PROBLEMS_BY_PRIORITY: readonly SyncProblem[] = ['newerVersion', 'unreadableFile', 'waitingForFiles'];
 
-/** An archive follows its predecessor, unless that one is so late that it counts as lost. */
-function isNextInStream({ database, knownFiles }: Pull, file: SyncFile): boolean {
-  if (file.sequence === 1 || hasDeliveryTimedOut(file.firstSeenAt, database.getNow())) return true;
+function getArchiveKey(streamId: string, sequence: number): string {
+  return `${streamId}/${sequence}`;
+}
 
-  return [...knownFiles.values()].some(
-    ({ streamId, sequence, state }) =>
-      streamId === file.streamId && sequence === file.sequence - 1 && state !== 'queued',
+/** An archive follows its predecessor, unless that one is so late that it counts as lost. */
+function isNextInStream({ database, mergedKeys }: Pull, file: SyncFile): boolean {
+  return (
+    file.sequence === 1 ||
+    mergedKeys.has(getArchiveKey(file.streamId, file.sequence - 1)) ||
+    hasDeliveryTimedOut(file.firstSeenAt, database.getNow())
   );
 }
 
@@ -48,35 +53,51 @@ function needsReading(pull: Pull, fileId: string): boolean {
   return !file || file.state === 'partial' || (file.state === 'queued' && isNextInStream(pull, file));
 }
 
-async function rememberFile(pull: Pull, file: SyncFile): Promise<void> {
-  await saveSyncFile(pull.database, file);
-  pull.knownFiles.set(file.fileId, file);
+function indexFile({ knownFiles, mergedKeys }: Pull, file: SyncFile): void {
+  knownFiles.set(file.fileId, file);
+  if (file.state !== 'queued') mergedKeys.add(getArchiveKey(file.streamId, file.sequence));
 }
 
-function rememberForeignFile(pull: Pull, fileId: string): Promise<void> {
-  return rememberFile(pull, { fileId, state: 'foreign', streamId: '', sequence: 0, firstSeenAt: pull.database.getNow() });
+async function storeFileState(pull: Pull, file: SyncFile): Promise<void> {
+  await saveSyncFile(pull.database, file);
+  indexFile(pull, file);
+}
+
+function markFileForeign(pull: Pull, fileId: string): Promise<void> {
+  return storeFileState(pull, {
+    fileId,
+    state: 'foreign',
+    streamId: '',
+    sequence: 0,
+    firstSeenAt: pull.database.getNow(),
+  });
 }
 
 async function mergeOrQueue(pull: Pull, fileId: string, archive: OpenArchive): Promise<void> {
   const { kind, streamId, sequence } = archive.header;
-  if (kind !== 'sync') return rememberForeignFile(pull, fileId);
+  if (kind !== 'sync') return markFileForeign(pull, fileId);
 
   const firstSeenAt = pull.knownFiles.get(fileId)?.firstSeenAt ?? pull.database.getNow();
   const file: SyncFile = { fileId, state: 'queued', streamId, sequence, firstSeenAt };
-  if (!isNextInStream(pull, file)) return rememberFile(pull, file);
+  if (!isNextInStream(pull, file)) return storeFileState(pull, file);
 
-  const result = await mergeArchive(pull, archive, { source: pull.generation, marksEqualRecords: true }, pull.task);
+  const result = await mergeArchive(
+    pull,
+    archive,
+    { source: pull.generation, marksEqualRecords: true },
+    pull.task,
+  );
   pull.onMerged(archive.header, result);
 
   // After a crash here the archive is merged again, which changes nothing.
-  await rememberFile(pull, { ...file, state: result.waitingCount > 0 ? 'partial' : 'merged' });
+  await storeFileState(pull, { ...file, state: result.waitingCount > 0 ? 'partial' : 'merged' });
 }
 
 async function readFile(pull: Pull, fileId: string): Promise<void> {
   const { platform, directory, task } = pull;
 
   const byteSize = (await directory.getByteSize(fileId)) ?? 0;
-  if (byteSize > MAX_SYNC_FILE_BYTES) return rememberForeignFile(pull, fileId);
+  if (byteSize > MAX_SYNC_FILE_BYTES) return markFileForeign(pull, fileId);
   await assertFreeSpace(platform, byteSize);
 
   await runInTemporaryDirectory(platform, async (temporaryUri) => {
@@ -94,7 +115,7 @@ async function handleReadError(pull: Pull, file: DirectoryFile, error: unknown):
   if (hasArchiveErrorCode(error, 'newerVersion')) return 'newerVersion';
 
   if (file.name === null && hasArchiveErrorCode(error, 'foreign', 'passwordRequired')) {
-    await rememberForeignFile(pull, file.id);
+    await markFileForeign(pull, file.id);
     return null;
   }
 
@@ -109,18 +130,23 @@ async function handleReadError(pull: Pull, file: DirectoryFile, error: unknown):
 }
 
 /** Merges the archives in the directory that are new to this device. Returns what kept one from merging, or null. */
-export async function pullArchives(context: ServiceContext, request: PullRequest): Promise<SyncProblem | null> {
+export async function pullArchives(
+  context: ServiceContext,
+  request: PullRequest,
+): Promise<SyncProblem | null> {
   let hasProgress = true;
-  const knownFiles = new Map((await listSyncFiles(context.database)).map((file) => [file.fileId, file]));
+  const knownFiles = new Map<string, SyncFile>();
   const pull: Pull = {
     ...context,
     ...request,
     knownFiles,
+    mergedKeys: new Set(),
     onMerged(header, result) {
       if (result.writtenCount > 0) hasProgress = true;
       request.onMerged(header, result);
     },
   };
+  for (const file of await listSyncFiles(context.database)) indexFile(pull, file);
 
   // Name order is stream order, where the provider reports names.
   const files = request.directoryFiles

@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { type ChangeCursor, getLastSequence } from '@/db/repositories/record-change-repository';
-import { listSyncFiles, saveSyncFile } from '@/db/repositories/sync-file-repository';
+import { getLastArchiveSequence, saveSyncFile } from '@/db/repositories/sync-file-repository';
 import type { OpenDirectory } from '@/platform/directories';
 import { assertFreeSpace, runInTemporaryDirectory } from '@/services/archive/archive-storage';
 import type { ArchiveTask } from '@/services/archive/archive-task';
@@ -16,12 +16,6 @@ export const SYNC_FILE_PREFIX = 'curbshine-sync-';
 
 /** The record limit keeps the receiver's transaction short. */
 export const SYNC_ARCHIVE_LIMITS = { maxBytes: 32e6, maxRecordCount: 2000 };
-
-async function getLastArchiveSequence(database: Database, streamId: string): Promise<number> {
-  return (await listSyncFiles(database))
-    .filter((file) => file.streamId === streamId)
-    .reduce((lastSequence, file) => Math.max(lastSequence, file.sequence), 0);
-}
 
 /** Writes the changes that `directory` lacks, as new archives. An interrupted push resumes after the last one. */
 export async function pushChanges(
