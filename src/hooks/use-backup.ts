@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { type BackupStatus, getBackupStatus, recordBackupSaved } from '@/services/backup/backup-status';
 import { estimateArchiveBytes, type ExportedArchive } from '@/services/backup/export-archive';
@@ -26,6 +27,18 @@ export function useBackupSizeQuery(): UseQueryResult<number> {
 
 export function useBackupExport(): BackupExport {
   const { runTask, ...taskState } = useArchiveTask();
+  const previousUriRef = useRef<string | null>(null);
+
+  const createBackup: typeof exportBackup = async (context, password, task) => {
+    // A second attempt must not need room for two backups.
+    if (previousUriRef.current) await context.platform.files.deleteFile(previousUriRef.current);
+
+    const backup = await exportBackup(context, password, task);
+    previousUriRef.current = backup.file.uri;
+    task.reportProgress('saving', 1);
+
+    return backup;
+  };
 
   return {
     ...taskState,
@@ -35,8 +48,7 @@ export function useBackupExport(): BackupExport {
         const directory = await context.platform.directories.pickDirectory();
         if (!directory) return null;
 
-        const backup = await exportBackup(context, password, task);
-        task.reportProgress('saving', 1);
+        const backup = await createBackup(context, password, task);
         await saveBackupToDirectory(context, backup, directory);
 
         return backup;
@@ -44,8 +56,7 @@ export function useBackupExport(): BackupExport {
 
     shareBackup: (password) =>
       runTask('writing', async (context, task) => {
-        const backup = await exportBackup(context, password, task);
-        task.reportProgress('saving', 1);
+        const backup = await createBackup(context, password, task);
         await context.platform.sharing.shareFile(backup.file);
 
         const isSaved = await confirmAction({

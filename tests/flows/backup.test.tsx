@@ -69,6 +69,15 @@ describe('export', () => {
     expect(listSavedFileNames(context)).toEqual([]);
   });
 
+  test('deletes the file of an unsaved attempt before the next one', async () => {
+    const { files } = (await renderApp()).platform;
+    await openRoute('Backup');
+
+    await pressControls('Share file', 'No', 'Share file', 'No');
+
+    expect(files.listFileUris(files.getCacheUri('outgoing'))).toHaveLength(1);
+  });
+
   test('shows progress and keeps the screen awake until it ends', async () => {
     const { context, resumeExport } = await startPausedExport();
     expect(screen.getByRole('progressbar', { name: 'Copying records and photos' })).toBeOnTheScreen();

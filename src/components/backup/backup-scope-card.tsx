@@ -15,8 +15,8 @@ export function BackupScopeCard(): ReactElement {
   );
 
   return (
-    <SectionCard icon={IconArchive} title="One file" trailing={sizeText}>
-      <Text>Every customer, job, signed report, photo, invoice and price.</Text>
+    <SectionCard icon={IconArchive} title="What’s saved" trailing={sizeText}>
+      <Text>Every customer, job, signed report, photo, invoice and price, in one file.</Text>
       <Text size="sm" color="secondaryText">
         Keep it somewhere other than this device, like your cloud drive or a computer.
       </Text>

@@ -1,4 +1,3 @@
-import type { Database } from '@/db/database';
 import { type ChangeCursor, getLastSequence } from '@/db/repositories/record-change-repository';
 import { getLastArchiveSequence, saveSyncFile } from '@/db/repositories/sync-file-repository';
 import type { OpenDirectory } from '@/platform/directories';
