@@ -1,4 +1,4 @@
-import { listReminders, type Reminder } from '@/db/repositories/reminder-repository';
+import { getReminderPage, type Reminder } from '@/db/repositories/reminder-repository';
 import { toLocalDate } from '@/domain/local-date';
 import { sendReminderText, type SentReminder } from '@/services/reminders/reminder-text';
 import { markReminderUnsent, sendQueuedText } from '@/services/reminders/text-queue';
@@ -9,9 +9,9 @@ import { type PagedQuery, usePagedQuery } from './use-service-query';
 
 export function useRemindersQuery(now: number): PagedQuery<Reminder> {
   // The day is part of the key, so that the sections change at midnight.
-  return usePagedQuery(['reminders', toLocalDate(now)], ({ database }, page) =>
-    listReminders(database, page),
-  );
+  return usePagedQuery(['reminders', toLocalDate(now)], async ({ database }, page) => {
+    return (await getReminderPage(database, page)).reminders;
+  });
 }
 
 /** Returns a function that opens a reminder text from the list or from the "Text all" queue. */

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigation-ref';
 import { insertTestCustomer } from '@tests/support/builders';
 import { insertTestVisit } from '@tests/support/reminder-builders';
 import {
-  advanceTime,
+  flushUpdates,
   getCurrentRouteName,
   pressControls,
   renderApp,
@@ -74,9 +74,10 @@ test('Book starts from the customer after an imported visit', async () => {
 
 test('moves a customer to Overdue when the week ends', async () => {
   const { context } = await openRemindersWithVisit();
-  context.platform.clock.now = Date.parse('2027-01-10T23:59');
+  context.platform.clock.now = Date.parse('2027-01-11T00:00');
 
-  await advanceTime(context, 60_000);
+  act(() => context.platform.lifecycle.enterForeground());
+  await flushUpdates();
 
   expect(await screen.findByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { scrollTo } from 'react-native-reanimated';
 
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import { navigationRef } from '@/navigation/navigation-ref';
+import { insertTestJob } from '@tests/support/builders';
 import { advanceTime, flushUpdates, pressControls, restartApp } from '@tests/support/render-app';
 import { dragSegment, getDragTranslation, openWeekWithJob } from '@tests/support/week-actions';
 
@@ -56,7 +57,9 @@ describe('the grid', () => {
   test('moves the current-time line with the clock', async () => {
     const { context } = await openWeekWithJob();
 
-    await advanceTime(context, 15 * 60_000);
+    context.platform.clock.now += 15 * 60_000;
+    act(() => context.platform.lifecycle.enterForeground());
+    await flushUpdates();
 
     expect(screen.getByTestId('current-time-line')).toHaveStyle({ top: 528 });
   });
@@ -170,6 +173,23 @@ describe('a drag', () => {
     await pressControls('Text customer');
 
     expect(context.platform.messaging.texts[0].body).toContain('Wednesday, January 6 at 1:00 PM');
+  });
+
+  test('warns of an overlap', async () => {
+    const { context, segmentId } = await openWeekWithJob();
+    await insertTestJob(context.database, { startAt: Date.parse('2027-01-06T10:00') });
+
+    await dragSegment(segmentId, { days: 1 });
+
+    expect(screen.getByText('Moved Dana Reyes to Wed 9:00 AM. It overlaps 1 other job.')).toBeOnTheScreen();
+  });
+
+  test('is refused for the second day of an overnight job', async () => {
+    const { segmentId } = await openWeekWithJob({ startAt: Date.parse('2027-01-04T23:00') });
+
+    await dragSegment(segmentId, { days: 1 });
+
+    expect(screen.getByText('Drag this job by its first day.')).toBeOnTheScreen();
   });
 
   test('changes nothing when the system cancels it', async () => {

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import type { Database } from '@/db/database';
-import { listReminders } from '@/db/repositories/reminder-repository';
+import { getReminderPage } from '@/db/repositories/reminder-repository';
 
 import { insertTestCustomer, insertTestJob } from './builders';
 
@@ -19,6 +19,6 @@ export async function insertTestVisit(
   });
 }
 
-export function listTestReminders(database: Database) {
-  return listReminders(database, { offset: 0, limit: 30 });
+export async function listTestReminders(database: Database) {
+  return (await getReminderPage(database, { offset: 0, limit: 30 })).reminders;
 }

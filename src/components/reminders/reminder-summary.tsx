@@ -8,7 +8,7 @@ import type { Reminder } from '@/db/repositories/reminder-repository';
 import { parseLocalDate } from '@/domain/local-date';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import { formatDate } from '@/utils/format-date';
-import { formatVehicleName, joinDetails } from '@/utils/format-text';
+import { formatVehicleName } from '@/utils/format-text';
 
 import { formatDueDay, formatInlineDay } from './reminder-labels';
 
@@ -20,15 +20,13 @@ export interface ReminderProps {
 export function ReminderSummary({ reminder, now }: ReminderProps): ReactElement {
   const navigation = useRootNavigation();
   const { customer, vehicle, lastVisitOn, dueOn, section, bookedAt, textedAt } = reminder;
+  const lastVisitText = `Last visit ${formatDate(parseLocalDate(lastVisitOn))}`;
 
   return (
     <Column gap="xs">
       <ListRow
         title={customer.name}
-        subtitle={joinDetails([
-          vehicle && formatVehicleName(vehicle),
-          `Last visit ${formatDate(parseLocalDate(lastVisitOn))}`,
-        ])}
+        subtitle={vehicle ? `${formatVehicleName(vehicle)}\n${lastVisitText}` : lastVisitText}
         onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
       />
       <Row wrap>

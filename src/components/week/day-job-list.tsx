@@ -40,7 +40,9 @@ export function DayJobList({ day, weekQuery, now, onClose }: DayJobListProps): R
     const endTimes = (jobs ?? []).map((job) => job.endAt).filter((endAt) => endAt < day.endAt);
     const startAt = Math.max(setHours(day.startAt, DEFAULT_START_HOUR).getTime(), ...endTimes);
 
-    navigation.navigate('NewJob', { startAt });
+    // Without `startAt`, the form proposes a time of its own.
+    const hasPassedToday = startAt < now && now < day.endAt;
+    navigation.navigate('NewJob', hasPassedToday ? undefined : { startAt });
   }
 
   const createAction = { label: 'New job', onPress: bookAfterLastJob };

@@ -98,7 +98,7 @@ export function DragPreview({ job, week, gridValues, dayWidth, scrollRef }: Drag
   return (
     <View style={styles.overlay}>
       <Animated.View style={[styles.block, { width: dayWidth, height }, positionStyle]}>
-        <JobBlockLabel job={job} width={dayWidth} height={height} />
+        <JobBlockLabel job={job} width={dayWidth} hasTime={false} />
       </Animated.View>
       <DragTimeLabel job={job} week={week} gridValues={gridValues} />
     </View>

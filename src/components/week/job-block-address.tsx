@@ -13,9 +13,10 @@ import { MAX_GRID_FONT_SCALE } from './job-block-label';
 interface JobBlockAddressProps {
   address: string;
   hasText: boolean;
+  disabled: boolean;
 }
 
-export function JobBlockAddress({ address, hasText }: JobBlockAddressProps): ReactElement {
+export function JobBlockAddress({ address, hasText, disabled }: JobBlockAddressProps): ReactElement {
   const openMap = useOpenMap();
 
   return (
@@ -24,6 +25,7 @@ export function JobBlockAddress({ address, hasText }: JobBlockAddressProps): Rea
       accessibilityLabel={address}
       accessibilityHint="Opens your maps app"
       onPress={() => openMap.run(address)}
+      disabled={disabled}
       style={styles.link}
     >
       <Icon icon={IconMapPin} size={hasText ? 16 : 20} color="onFill" />

@@ -1,10 +1,11 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import { SPACING } from '@/theme/tokens';
-import { getFirstName } from '@/utils/format-text';
+import { getFirstName, joinDetails } from '@/utils/format-text';
 
 /** The grid has fixed dimensions, so its text scales less than other text. The day list has no such limit. */
 export const MAX_GRID_FONT_SCALE = 1.2;
@@ -12,12 +13,11 @@ export const MAX_GRID_FONT_SCALE = 1.2;
 export const WIDE_BLOCK_WIDTH = 88;
 
 const MIN_NAME_WIDTH = 32;
-const MIN_TWO_LINE_HEIGHT = 44;
 
 interface JobBlockLabelProps {
   job: JobSummary;
   width: number;
-  height: number;
+  hasTime: boolean;
 }
 
 function abbreviateName(name: string, width: number): string {
@@ -28,8 +28,9 @@ function abbreviateName(name: string, width: number): string {
   return initial;
 }
 
-export function JobBlockLabel({ job, width, height }: JobBlockLabelProps): ReactElement {
-  const hasVehicleLine = width >= MIN_NAME_WIDTH && height >= MIN_TWO_LINE_HEIGHT;
+export function JobBlockLabel({ job, width, hasTime }: JobBlockLabelProps): ReactElement {
+  const hasDetailLine = hasTime && width >= MIN_NAME_WIDTH;
+  const timeText = format(job.startAt, 'h:mm');
 
   return (
     <View style={styles.label}>
@@ -42,9 +43,9 @@ export function JobBlockLabel({ job, width, height }: JobBlockLabelProps): React
       >
         {abbreviateName(job.customer.name, width)}
       </Text>
-      {hasVehicleLine && (
+      {hasDetailLine && (
         <Text size="xs" color="onFill" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-          {job.vehicle.model}
+          {width >= WIDE_BLOCK_WIDTH ? joinDetails([timeText, job.vehicle.model]) : timeText}
         </Text>
       )}
     </View>

@@ -25,6 +25,7 @@ import { JobBlockAddress } from './job-block-address';
 import { JobBlockLabel, WIDE_BLOCK_WIDTH } from './job-block-label';
 
 const BLOCK_MARGIN = 1;
+const MIN_TWO_LINE_HEIGHT = 44;
 // Room for two touch targets, one above the other.
 const MIN_SIZE_WITH_ADDRESS = { width: 40, height: 94 };
 
@@ -99,11 +100,22 @@ export function JobBlock({
             accessibilityActions={canReschedule ? [{ name: 'Reschedule', label: 'Reschedule' }] : []}
             onAccessibilityAction={() => navigation.navigate('RescheduleJob', { jobId: job.id })}
             onPress={() => navigation.navigate('Job', { jobId: job.id })}
+            disabled={isDragged}
             style={styles.button}
           >
-            <JobBlockLabel job={job} width={frame.width} height={frame.height} />
+            <JobBlockLabel
+              job={job}
+              width={frame.width}
+              hasTime={!isContinuation && frame.height >= MIN_TWO_LINE_HEIGHT}
+            />
           </Touchable>
-          {hasAddress && <JobBlockAddress address={job.address} hasText={frame.width >= WIDE_BLOCK_WIDTH} />}
+          {hasAddress && (
+            <JobBlockAddress
+              address={job.address}
+              disabled={isDragged}
+              hasText={frame.width >= WIDE_BLOCK_WIDTH}
+            />
+          )}
         </View>
       </View>
     </GestureDetector>

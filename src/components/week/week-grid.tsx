@@ -53,12 +53,12 @@ export function WeekGrid({ week, jobs, now }: WeekGridProps): ReactElement {
   const dayWidth = (width - insets.left - insets.right - GUTTER_WIDTH) / DAYS_PER_WEEK;
   const segments = layOutWeek(week, jobs);
   const draggedJob = segments.find((segment) => getSegmentId(segment) === draggedSegmentId)?.job;
-  const isDraggedSegmentMissing = draggedSegmentId !== null && !draggedJob;
 
   // A sync can unmount the dragged block, whose gesture then never ends.
+  if (draggedSegmentId !== null && !draggedJob) setDraggedSegmentId(null);
   useEffect(() => {
-    if (isDraggedSegmentMissing) drag.set(null);
-  }, [drag, isDraggedSegmentMissing]);
+    if (draggedSegmentId === null) drag.set(null);
+  }, [drag, draggedSegmentId]);
 
   function startDrag(segmentId: string): void {
     hideToast();

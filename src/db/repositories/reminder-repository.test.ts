@@ -6,7 +6,7 @@ import { insertTestVisit, listTestReminders } from '@tests/support/reminder-buil
 import { createTestContext, createTestDatabase } from '@tests/support/test-context';
 import { setTimeZone } from '@tests/support/time-zone';
 
-import { insertReminderText, listReminders } from './reminder-repository';
+import { getReminderPage, insertReminderText } from './reminder-repository';
 
 const DAY_MS = 86_400_000;
 
@@ -29,10 +29,10 @@ describe('sections on Thursday, January 7', () => {
     for (const daysAgo of [90, 25, 40, 28, 32])
       await insertTestVisit(database, { daysAgo, name: `${daysAgo}` });
 
-    const firstPage = await listReminders(database, { offset: 0, limit: 3 });
-    const secondPage = await listReminders(database, { offset: 3, limit: 3 });
+    const firstPage = await getReminderPage(database, { offset: 0, limit: 3 });
+    const secondPage = await getReminderPage(database, { offset: 3, limit: 3 });
 
-    expect([...firstPage, ...secondPage].map(({ customer }) => customer.name)).toEqual([
+    expect([...firstPage.reminders, ...secondPage.reminders].map(({ customer }) => customer.name)).toEqual([
       '32',
       '28',
       '25',

@@ -27,6 +27,12 @@ export interface Reminder {
   textedAt: number | null;
 }
 
+export interface ReminderPage {
+  reminders: Reminder[];
+  /** The number of reminders on all pages, or 0 when this page is empty. */
+  totalCount: number;
+}
+
 export interface ReminderFilter {
   sections: readonly ReminderSection[];
   includesBooked: boolean;
@@ -112,11 +118,11 @@ const DISPLAY_ORDER = sql`
   case when due.section <> 'overdue' then due.due_on end nulls last, due.due_on desc, due.name, due.id`;
 
 /** Loads one page in three statements. With `filter`, only customers who have a phone number match. */
-export async function listReminders(
+export async function getReminderPage(
   database: Database,
   page: Page,
   filter?: ReminderFilter,
-): Promise<Reminder[]> {
+): Promise<ReminderPage> {
   const bounds = getReminderBounds(database.getNow());
   const condition = filter ? buildFilterCondition(filter, bounds) : sql`true`;
 
@@ -130,10 +136,12 @@ export async function listReminders(
       lastJobId: sql<string | null>`${selectLastCompletedJob(sql`jobs.id`, sql`due.id`)}`,
       bookedAt: selectBookedAt(bounds),
       textedAt: selectTextedAt(bounds),
+      totalCount: sql<number>`due.total_count`,
     })
     .from(
       sql`(
-        select * from ${selectDueCustomers(bounds)} where ${condition}
+        with matches as materialized (select * from ${selectDueCustomers(bounds)} where ${condition})
+        select *, (select count(*) from matches) as total_count from matches as due
         order by ${DISPLAY_ORDER} limit ${page.limit} offset ${page.offset}
       ) as due`,
     )
@@ -151,7 +159,7 @@ export async function listReminders(
     .from(jobs)
     .where(inArray(jobs.id, lastJobIds));
 
-  return rows.map(({ lastJobId, ...row }) => {
+  const reminders = rows.map(({ lastJobId, totalCount, ...row }) => {
     const lastVehicleId = lastJobs.find((job) => job.id === lastJobId)?.vehicleId;
     const customerVehicles = activeVehicles.filter((vehicle) => vehicle.customerId === row.customer.id);
     const lastVehicle = customerVehicles.find((vehicle) => vehicle.id === lastVehicleId);
@@ -162,16 +170,8 @@ export async function listReminders(
       sourceJobId: lastVehicle ? lastJobId : null,
     };
   });
-}
 
-export async function countReminders(database: Database, filter: ReminderFilter): Promise<number> {
-  const bounds = getReminderBounds(database.getNow());
-  const [row] = await database.orm
-    .select({ reminderCount: sql<number>`count(*)` })
-    .from(selectDueCustomers(bounds))
-    .where(buildFilterCondition(filter, bounds));
-
-  return row?.reminderCount ?? 0;
+  return { reminders, totalCount: rows[0]?.totalCount ?? 0 };
 }
 
 /** Returns the new record's ID. */

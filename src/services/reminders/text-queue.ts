@@ -3,9 +3,8 @@ import { z } from 'zod';
 import type { Database } from '@/db/database';
 import { type LocalValue, readLocalValue, writeLocalValue } from '@/db/repositories/local-state-repository';
 import {
-  countReminders,
   deleteReminderText,
-  listReminders,
+  getReminderPage,
   type Reminder,
   type ReminderFilter,
 } from '@/db/repositories/reminder-repository';
@@ -45,6 +44,8 @@ export const DEFAULT_RECIPIENT_SELECTION: RecipientSelection = {
   includesTexted: false,
 };
 
+const FIRST_ROW = { offset: 0, limit: 1 };
+
 const TEXT_QUEUE: LocalValue<StoredQueue | null> = {
   key: 'textQueue',
   schema: storedQueueSchema.nullable(),
@@ -61,8 +62,10 @@ function updateQueue(
   });
 }
 
-export function countRecipients(database: Database, selection: RecipientSelection): Promise<number> {
-  return countReminders(database, { ...selection, excludedCustomerIds: [] });
+export async function countRecipients(database: Database, selection: RecipientSelection): Promise<number> {
+  const filter = { ...selection, excludedCustomerIds: [] };
+
+  return (await getReminderPage(database, FIRST_ROW, filter)).totalCount;
 }
 
 export async function hasTextQueue(database: Database): Promise<boolean> {
@@ -78,12 +81,13 @@ export async function getTextQueueProgress(database: Database): Promise<TextQueu
     ...queue.selection,
     excludedCustomerIds: [...queue.textedCustomerIds, ...queue.skippedCustomerIds],
   };
-  const [reminder] = await listReminders(database, { offset: 0, limit: 1 }, filter);
+  const { reminders, totalCount } = await getReminderPage(database, FIRST_ROW, filter);
+  const [reminder] = reminders;
 
   return {
     textedCount: queue.textedCustomerIds.length,
     skippedCount: queue.skippedCustomerIds.length,
-    remainingCount: await countReminders(database, filter),
+    remainingCount: totalCount,
     next: reminder ? { reminder, body: (await buildReminderText(database, reminder)).body } : null,
   };
 }
