@@ -64,8 +64,8 @@ export function VerificationCard({ report, query }: VerificationCardProps): Reac
       {failures.map((failure) => (
         <Notice key={failure.label} tone="danger" message={describeFailure(failure)} />
       ))}
-      {failures.some(({ fileId, reason }) => fileId !== null && reason === 'missing') && (
-        <Notice message="Restore a backup to bring missing files back." />
+      {failures.some(({ fileId }) => fileId !== null) && (
+        <Notice message="Restore a backup to bring the signed files back." />
       )}
       {absentPhaseLabels.length > 0 && (
         <Notice
