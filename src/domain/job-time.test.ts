@@ -1,4 +1,4 @@
-import { createTimeRange, decrementDuration, incrementDuration } from './job-time';
+import { assertJobDuration, decrementDuration, incrementDuration } from './job-time';
 
 test.each([
   [50, 60],
@@ -22,5 +22,5 @@ test.each([
 });
 
 test.each([0, -15, 10_081, NaN])('refuses a duration of %d minutes', (durationMinutes) => {
-  expect(() => createTimeRange(0, durationMinutes)).toThrow(RangeError);
+  expect(() => assertJobDuration(durationMinutes)).toThrow(RangeError);
 });

@@ -10,13 +10,15 @@ export interface TimeRange {
   endAt: number;
 }
 
-export function createTimeRange(startAt: number, durationMinutes: number): TimeRange {
+export function assertJobDuration(durationMinutes: number): void {
   if (!(durationMinutes > 0 && durationMinutes <= MAX_JOB_DURATION_MINUTES)) {
     throw new RangeError(
       `durationMinutes must be above 0 and at most ${MAX_JOB_DURATION_MINUTES}, received ${durationMinutes}`,
     );
   }
+}
 
+export function createTimeRange(startAt: number, durationMinutes: number): TimeRange {
   return { startAt, endAt: startAt + durationMinutes * MINUTE_MS };
 }
 

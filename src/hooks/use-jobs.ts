@@ -9,7 +9,8 @@ import { type Catalog, getCatalog } from '@/db/repositories/catalog-repository';
 import type { TimeRange } from '@/domain/job-time';
 import type { EditedLine } from '@/domain/service-selection';
 import type { JobDetails } from '@/schemas/job-details';
-import { cancelJob, type DepositChoice } from '@/services/jobs/cancel-job';
+import type { DepositDecision } from '@/services/invoices/settle-cancelled-job';
+import { cancelJob } from '@/services/jobs/cancel-job';
 import { completeJob } from '@/services/jobs/complete-job';
 import { type DayAgenda, loadDayAgenda } from '@/services/jobs/day-agenda';
 import { deleteJob } from '@/services/jobs/delete-job';
@@ -64,8 +65,10 @@ export function useCompleteJob(jobId: string): ServiceMutation {
   return useServiceMutation(({ database }) => completeJob(database, jobId));
 }
 
-export function useCancelJob(jobId: string): ServiceMutation<DepositChoice> {
-  return useServiceMutation(({ database }, choice: DepositChoice) => cancelJob(database, jobId, choice));
+export function useCancelJob(jobId: string): ServiceMutation<DepositDecision> {
+  return useServiceMutation(({ database }, decision: DepositDecision) =>
+    cancelJob(database, jobId, decision),
+  );
 }
 
 export function useDeleteJob(jobId: string): ServiceMutation {

@@ -27,6 +27,7 @@ interface NewJobForm {
   totals: Totals;
   detailsControl: Control<JobDetails>;
   isDirty: boolean;
+  isSubmitting: boolean;
   submitForm(): Promise<unknown>;
 }
 
@@ -100,6 +101,7 @@ export function useNewJobForm(defaults: NewJobDefaults): NewJobForm {
       serviceForm.isDirty ||
       customerVehicle !== initialValues.customerVehicle ||
       startAt !== initialValues.startAt,
+    isSubmitting: formState.isSubmitting,
     submitForm: handleSubmit(saveJob),
   };
 }

@@ -1,5 +1,5 @@
 import { formatMoney } from '@/domain/money';
-import type { DepositChoice } from '@/services/jobs/cancel-job';
+import type { DepositDecision } from '@/services/invoices/settle-cancelled-job';
 import { chooseOption, confirmAction } from '@/stores/dialog-store';
 
 export function confirmCompletion(isCheckedIn: boolean): Promise<boolean> {
@@ -14,7 +14,7 @@ export function confirmCompletion(isCheckedIn: boolean): Promise<boolean> {
 }
 
 /** Resolves to null when the user leaves the job as it is. */
-export function chooseCancellation(paidCents: number): Promise<DepositChoice | null> {
+export function chooseCancellation(paidCents: number): Promise<DepositDecision | null> {
   const dialog = { title: 'Cancel this job?', cancelLabel: 'Go back' };
   const paidText = formatMoney(paidCents);
 

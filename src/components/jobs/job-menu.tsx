@@ -23,9 +23,9 @@ export function JobMenu({ job }: { job: JobOverview }): ReactElement {
   }
 
   async function handleCancel(): Promise<void> {
-    const depositChoice = await chooseCancellation(job.paidCents);
+    const decision = await chooseCancellation(job.paidCents);
 
-    if (depositChoice) await cancelJob.run(depositChoice);
+    if (decision) await cancelJob.run(decision);
   }
 
   async function handleDelete(): Promise<void> {

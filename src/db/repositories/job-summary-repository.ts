@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { isNotDeleted, type Page } from '@/db/records';
@@ -107,17 +107,6 @@ export async function getJobSummary(database: Database, jobId: string): Promise<
   if (!job) throw new RecordNotFoundError('jobs', jobId);
 
   return job;
-}
-
-/** Returns the jobs, cancelled ones included, that start at or after `fromTime` and before `toTime`. */
-export function listJobsStartingBetween(
-  database: Database,
-  fromTime: number,
-  toTime: number,
-): Promise<JobSummary[]> {
-  return listJobSummaries(database, {
-    condition: and(gte(jobs.startAt, fromTime), lt(jobs.startAt, toTime), IS_JOB_VISIBLE),
-  });
 }
 
 function overlapsRange({ startAt, endAt }: TimeRange): SQL | undefined {

@@ -41,7 +41,8 @@ function NewJobForm({ title, defaults }: { title: string; defaults: NewJobDefaul
           onSelect={form.setStartsNow}
         />
         {!form.startsNow && <StartTimeFields range={form.range} onChange={form.setStartAt} />}
-        <OverlapNotice range={form.range} />
+        {/* Once saved, the new job would be reported as overlapping itself. */}
+        {!form.isSubmitting && <OverlapNotice range={form.range} />}
       </Card>
       <ServicePicker form={form.serviceForm} />
       <JobDetailsCard control={form.detailsControl} />

@@ -8,7 +8,7 @@ import { getVehicle } from '@/db/repositories/vehicle-repository';
 import type { Job } from '@/db/schema/job-tables';
 import { deriveId } from '@/domain/derive-id';
 import { UserFacingError } from '@/domain/errors';
-import { createTimeRange } from '@/domain/job-time';
+import { assertJobDuration, createTimeRange } from '@/domain/job-time';
 import type { Line } from '@/domain/pricing';
 import { isQuoteApproved } from '@/domain/quote';
 import type { JobDetails } from '@/schemas/job-details';
@@ -30,6 +30,8 @@ export function bookJob(
   { startAt, durationMinutes, ...fields }: JobBooking,
 ): Promise<Job> {
   return database.runTransaction(async (transaction) => {
+    assertJobDuration(durationMinutes);
+
     const { customerId } = await getVehicle(transaction, fields.vehicleId);
     const { taxRateMilliPercent } = await getSettings(transaction);
     const resolvedStartAt = startAt === 'now' ? startOfMinute(transaction.getNow()).getTime() : startAt;
@@ -50,6 +52,8 @@ export function bookQuote(
   { startAt, durationMinutes, ...fields }: QuoteBooking,
 ): Promise<Job> {
   return database.runTransaction(async (transaction) => {
+    assertJobDuration(durationMinutes);
+
     const quote = await getQuoteSummary(transaction, fields.quoteId);
     if (quote.jobId !== null) {
       throw new UserFacingError(

@@ -87,6 +87,18 @@ describe('booking again', () => {
     expect((await loadNewJobDefaults(database, { sourceJobId: job.id })).lines).toEqual([]);
   });
 
+  test.each([
+    ['the customer’s current address', 'completed', '7 New Road', '7 New Road'],
+    ['the job’s address when the customer has none', 'completed', '', '1 Old Road'],
+    ['the address of a cancelled job', 'cancelled', '7 New Road', '1 Old Road'],
+  ])('takes %s', async (_description, status, customerAddress, expectedAddress) => {
+    const database = await createTestDatabase();
+    const customer = await insertTestCustomer(database, { address: customerAddress });
+    const job = await insertTestJob(database, { customerId: customer.id, status, address: '1 Old Road' });
+
+    expect((await loadNewJobDefaults(database, { sourceJobId: job.id })).address).toBe(expectedAddress);
+  });
+
   test('does not select an archived vehicle', async () => {
     const database = await createTestDatabase();
     const job = await insertTestJob(database);

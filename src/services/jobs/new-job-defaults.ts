@@ -1,7 +1,7 @@
 import type { Database } from '@/db/database';
 import { type Catalog, getCatalog } from '@/db/repositories/catalog-repository';
 import { getCustomer } from '@/db/repositories/customer-repository';
-import { getJobSummary } from '@/db/repositories/job-summary-repository';
+import { getJobSummary, type JobSummary } from '@/db/repositories/job-summary-repository';
 import { getSettings } from '@/db/repositories/settings-repository';
 import {
   type CustomerVehicle,
@@ -61,6 +61,11 @@ function repriceLine(line: Line, catalog: Catalog, size: VehicleSize | null): Li
   return { kind, catalogItemId, label: addOn?.name ?? line.label, cents: addOn?.priceCents ?? line.cents };
 }
 
+/** A cancelled job is booked where it was planned. After any other, the customer may have moved. */
+function getRepeatAddress({ status, address, customer }: JobSummary): string {
+  return status === 'cancelled' ? address || customer.address : customer.address || address;
+}
+
 async function prefillRepeatOrder(
   database: Database,
   sourceJobId: string,
@@ -76,7 +81,7 @@ async function prefillRepeatOrder(
     customerVehicle: vehicle ? { customer: job.customer, vehicle } : null,
     lines: charges.map((line) => repriceLine(line, catalog, vehicle?.size ?? null)),
     durationMinutes: getDurationMinutes(job),
-    address: job.address || job.customer.address,
+    address: getRepeatAddress(job),
     startAt: await suggestRepeatStartTime(database, job),
   };
 }
