@@ -1,6 +1,6 @@
 import { navigationRef } from '@/navigation/navigation-ref';
 import { nativeCrypto } from '@/platform/native/native-crypto';
-import { nativeSql } from '@/platform/native/native-sql';
+import { createNativeSql } from '@/platform/native/native-sql';
 import { getDemoAssetId, readAssetBytes } from '@dev/demo/demo-photos';
 import type { DevEnvironment } from '@dev/dev-environment';
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
@@ -38,7 +38,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       ...fakes,
       clock,
       crypto: nativeCrypto,
-      sql: nativeSql,
+      sql: createNativeSql(),
       CameraView: createFakeCameraView(fakes.camera, { getAssetId: getDemoAssetId, readAssetBytes }),
       DateTimePicker: FakeDateTimePicker,
     },

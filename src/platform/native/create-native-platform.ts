@@ -18,7 +18,7 @@ import { nativePickers } from './native-pickers';
 import { nativePrinting } from './native-printing';
 import { nativeSharing } from './native-sharing';
 import { nativeSpeech } from './native-speech';
-import { nativeSql } from './native-sql';
+import { createNativeSql } from './native-sql';
 import { nativeVolumeButton } from './native-volume-button';
 import { unavailableBilling } from './unavailable-billing';
 
@@ -43,7 +43,7 @@ export function createNativePlatform(): Platform {
     printing: nativePrinting,
     sharing: nativeSharing,
     speech: nativeSpeech,
-    sql: nativeSql,
+    sql: createNativeSql(),
     volumeButton: nativeVolumeButton,
     CameraView: NativeCameraView,
     DateTimePicker: NativeDateTimePicker,

@@ -6,7 +6,7 @@ import { createNodePlatform } from '@dev/node/create-node-platform';
 import { insertTestJob } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/test-context';
 
-import { nativeSql } from './native-sql';
+import { createNativeSql } from './native-sql';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
@@ -41,7 +41,7 @@ function createStatementMock(statement) {
 }
 
 async function openConnectionWithOneRow() {
-  const connection = await nativeSql.openConnection();
+  const connection = await createNativeSql().openConnection();
   await connection.executeScript("CREATE TABLE items (id TEXT PRIMARY KEY); INSERT INTO items VALUES ('a')");
 
   return connection;
@@ -52,14 +52,14 @@ beforeEach(async () => {
   const database = new Database();
 
   openStatements.clear();
-  openDatabaseAsync.mockResolvedValue({
+  openDatabaseAsync.mockReset().mockResolvedValue({
     execAsync: async (sqlText) => void database.run(sqlText),
     prepareAsync: async (sqlText) => createStatementMock(database.prepare(sqlText)),
   });
 });
 
 test('migrates, writes and reads the app’s database', async () => {
-  const { database } = await createTestContext({ ...createNodePlatform(), sql: nativeSql });
+  const { database } = await createTestContext({ ...createNodePlatform(), sql: createNativeSql() });
 
   const job = await insertTestJob(database);
 
@@ -89,4 +89,22 @@ test('finalizes a statement that failed', async () => {
   await Promise.allSettled([connection.executeQuery('INSERT INTO items VALUES (?)', ['a'])]);
 
   expect(openStatements.size).toBe(0);
+});
+
+test('opens the native database once for all connections', async () => {
+  const sql = createNativeSql();
+
+  await Promise.all([sql.openConnection(), sql.openConnection()]);
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test('opens the native database again after a failure', async () => {
+  const sql = createNativeSql();
+  openDatabaseAsync.mockRejectedValueOnce(new Error('Could not open database'));
+  await Promise.allSettled([sql.openConnection()]);
+
+  const connection = await sql.openConnection();
+
+  expect(await connection.executeQuery('SELECT 1', [])).toEqual([[1]]);
 });

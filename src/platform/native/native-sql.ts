@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Sql, SqlValue } from '@/platform/sql';
@@ -20,13 +21,29 @@ async function executeQuery(
   }
 }
 
-export const nativeSql: Sql = {
-  async openConnection() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+/**
+ * Every connection shares one native database object. On Android, a second `openDatabaseAsync` wraps the
+ * same native handle, which is destroyed when either wrapper is garbage-collected. The app opens a second
+ * connection whenever it mounts again, as after Android recreates the activity.
+ */
+export function createNativeSql(): Sql {
+  let openedDatabase: SQLiteDatabase | undefined;
+  const mutex = new Mutex();
 
-    return {
-      executeQuery: (sqlText, parameters) => executeQuery(database, sqlText, parameters),
-      executeScript: (sqlText) => database.execAsync(sqlText),
-    };
-  },
-};
+  async function getDatabase(): Promise<SQLiteDatabase> {
+    openedDatabase ??= await openDatabaseAsync(DATABASE_NAME);
+
+    return openedDatabase;
+  }
+
+  return {
+    async openConnection() {
+      const database = await mutex.runExclusive(getDatabase);
+
+      return {
+        executeQuery: (sqlText, parameters) => executeQuery(database, sqlText, parameters),
+        executeScript: (sqlText) => database.execAsync(sqlText),
+      };
+    },
+  };
+}
