@@ -1,6 +1,3 @@
-import IconDatabaseExport from '@tabler/icons-react-native/IconDatabaseExport';
-import IconDatabaseImport from '@tabler/icons-react-native/IconDatabaseImport';
-import IconDevices from '@tabler/icons-react-native/IconDevices';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
@@ -21,19 +18,16 @@ export function BackupSettingsRows(): ReactElement {
   return (
     <>
       <ListRow
-        icon={IconDatabaseExport}
         title="Back up"
         subtitle={backupStatus && describeBackupStatus(backupStatus, now)}
         onPress={() => navigation.navigate('Backup')}
       />
       <ListRow
-        icon={IconDatabaseImport}
         title="Restore a backup"
         subtitle="From a file you saved"
         onPress={() => navigation.navigate('RestoreBackup')}
       />
       <ListRow
-        icon={IconDevices}
         title="Sync"
         subtitle={syncStatus && describeSyncStatus(syncStatus, now)}
         trailing={syncStatus?.problem ? <Badge label="Check" tone="warning" /> : undefined}

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/db/database';
 import { insertFileChecksums } from '@/db/repositories/file-checksum-repository';
+import { refreshInvoiceBalances } from '@/db/repositories/invoice-balance-repository';
 import { setChangeSource } from '@/db/repositories/record-change-repository';
 import type { ArchiveRecord } from '@/schemas/archive-records';
 import type { ServiceContext } from '@/services/service-context';
@@ -93,6 +94,7 @@ export function mergeArchive(
       return await database.runTransaction(async (transaction) => {
         const result = await mergeChunks(transaction, archive, verified, options, task);
         await stagingArea.visitBatches((batch) => insertFileChecksums(transaction, batch));
+        await refreshInvoiceBalances(transaction);
         await updateRoleAfterMerging(transaction, archive.header);
         await options.beforeCommit?.(transaction, result);
 

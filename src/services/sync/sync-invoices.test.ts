@@ -1,5 +1,6 @@
 import { listDuplicateInvoiceNumbers } from '@/db/repositories/invoice-number-repository';
 import { getInvoice } from '@/db/repositories/invoice-repository';
+import { invoiceBalances } from '@/db/schema/invoice-tables';
 import { removePayment } from '@/services/payments/remove-payment';
 import { exportTestBackup, importTestArchive, readAllRecords } from '@tests/support/archive-helpers';
 import { insertTestJob } from '@tests/support/builders';
@@ -111,4 +112,15 @@ test('does not revive a removed payment from an old backup', async () => {
   await importTestArchive(phone, backup);
 
   expect((await getInvoice(phone.database, invoice.id)).paidCents).toBe(10_000);
+});
+
+test('caches the balance of a merged invoice', async () => {
+  const { phone, tablet } = await createDevicePair();
+  await insertTestInvoice(phone.database);
+
+  await syncDevices(phone, tablet);
+
+  expect(await tablet.database.orm.select().from(invoiceBalances)).toMatchObject([
+    { state: 'unpaid', balanceCents: 19_500 },
+  ]);
 });
