@@ -8,9 +8,19 @@ export class MemorySql implements Sql {
   onStatement: ((sqlText: string) => void) | null = null;
   private database: SqlJsDatabase | undefined;
 
+  /** `fileBytes` is a SQLite file to start from. */
+  constructor(private readonly fileBytes?: Uint8Array) {}
+
+  /** Returns the data as a SQLite file. */
+  exportFile(): Uint8Array {
+    if (!this.database) throw new Error('exportFile was called before openConnection');
+
+    return this.database.export();
+  }
+
   async openConnection(): Promise<SqlConnection> {
     const { Database } = await initSqlJs();
-    const database = (this.database ??= new Database());
+    const database = (this.database ??= new Database(this.fileBytes));
     // As on a new expo-sqlite connection.
     database.run('PRAGMA foreign_keys = OFF');
 
