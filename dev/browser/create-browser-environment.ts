@@ -1,6 +1,7 @@
 import { navigationRef } from '@/navigation/navigation-ref';
 import { nativeCrypto } from '@/platform/native/native-crypto';
 import { createNativeSql } from '@/platform/native/native-sql';
+import type { Sql } from '@/platform/sql';
 import { getDemoAssetId, readAssetBytes } from '@dev/demo/demo-photos';
 import type { DevEnvironment } from '@dev/dev-environment';
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services';
@@ -18,7 +19,11 @@ declare global {
   }
 }
 
-/** Reads the URL parameters `data=empty`, `now=<ISO time>` and `panel=hidden`. */
+const UNAVAILABLE_SQL: Sql = {
+  openConnection: () => Promise.reject(new Error('the URL parameter database is "unavailable"')),
+};
+
+/** Reads the URL parameters `data=empty`, `database=unavailable`, `now=<ISO time>` and `panel=hidden`. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const parameters = new URLSearchParams(window.location.search);
   const startTime = parameters.get('now');
@@ -38,7 +43,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       ...fakes,
       clock,
       crypto: nativeCrypto,
-      sql: createNativeSql(),
+      sql: parameters.get('database') === 'unavailable' ? UNAVAILABLE_SQL : createNativeSql(),
       CameraView: createFakeCameraView(fakes.camera, { getAssetId: getDemoAssetId, readAssetBytes }),
       DateTimePicker: FakeDateTimePicker,
     },

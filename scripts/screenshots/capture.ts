@@ -7,6 +7,7 @@ import type { Browser, ViewportSize } from 'playwright-core';
 import { launchChromium } from '../support/chromium';
 import { openPreview } from '../support/preview-page';
 import { buildPreview, servePreview } from '../support/preview-server';
+import { RouteCoverage } from './route-coverage';
 import type { Scene } from './scene';
 
 const VIEWPORTS: Record<string, ViewportSize> = {
@@ -39,6 +40,7 @@ async function runScene(
   serverUrl: string,
   scene: Scene,
   { size, colorScheme }: Variant,
+  coverage: RouteCoverage,
 ): Promise<void> {
   const page = await openPreview(browser, serverUrl, {
     data: scene.data,
@@ -55,15 +57,16 @@ async function runScene(
       .first()
       .waitFor({ state: 'hidden' });
     await page.screenshot({ path: filePath });
+    await coverage.recordCurrentRoute(page);
     console.log(filePath);
   }
 
   try {
     await scene.run({ page, captureScreen });
   } catch (error) {
-    console.error(`scene ${scene.name} failed`, error);
+    console.error(`scene ${scene.name} failed at ${size}-${colorScheme}`, error);
     process.exitCode = 1;
-    await page.screenshot({ path: `screenshots/failed/${scene.name}.png` });
+    await page.screenshot({ path: `screenshots/failed/${size}-${colorScheme}-${scene.name}.png` });
   } finally {
     await page.close();
   }
@@ -84,15 +87,21 @@ async function main(): Promise<void> {
   if (!values['skip-build']) buildPreview();
   const server = await servePreview();
   const browser = await launchChromium();
+  const coverage = new RouteCoverage();
 
   try {
     for (const variant of variants) {
-      for (const scene of scenes) await runScene(browser, server.url, scene, variant);
+      for (const scene of scenes) await runScene(browser, server.url, scene, variant, coverage);
     }
   } finally {
     await browser.close();
     server.close();
   }
+
+  const missingRoutes = coverage.listMissingRoutes();
+  const hasRunEveryScene = positionals.length === 0;
+  if (hasRunEveryScene && missingRoutes.length > 0)
+    throw new Error(`no scene captures the routes ${missingRoutes.join(', ')}`);
 }
 
 void main();

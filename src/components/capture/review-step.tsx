@@ -2,15 +2,16 @@ import IconCamera from '@tabler/icons-react-native/IconCamera';
 import IconCar from '@tabler/icons-react-native/IconCar';
 import IconListCheck from '@tabler/icons-react-native/IconListCheck';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { VehicleDiagram } from '@/components/diagram/vehicle-diagram';
 import { ScrollBody } from '@/components/layouts/scroll-body';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import type { Checklist, WizardStep } from '@/domain/report';
 import type { OpenCheckIn } from '@/services/capture/load-check-in';
+import { SPACING } from '@/theme/tokens';
 import { describeChecklist } from '@/utils/describe-checklist';
 import { describeDraftMark } from '@/utils/describe-mark';
 import { formatCount } from '@/utils/format-text';
@@ -59,7 +60,8 @@ export function ReviewStep({ checkIn, onOpenStep }: ReviewStepProps): ReactEleme
             size="large"
             onPress={() => onOpenStep('checklist')}
           />
-          <Divider />
+        </Card>
+        <Card variant="row">
           <ListRow
             icon={IconCamera}
             title="Photos"
@@ -67,7 +69,8 @@ export function ReviewStep({ checkIn, onOpenStep }: ReviewStepProps): ReactEleme
             size="large"
             onPress={() => onOpenStep('angles')}
           />
-          <Divider />
+        </Card>
+        <Card variant="row" style={styles.damageCard}>
           <ListRow
             icon={IconCar}
             title="Damage"
@@ -81,3 +84,5 @@ export function ReviewStep({ checkIn, onOpenStep }: ReviewStepProps): ReactEleme
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({ damageCard: { gap: SPACING.sm, paddingBottom: SPACING.lg } });

@@ -1,10 +1,10 @@
 import IconCar from '@tabler/icons-react-native/IconCar';
-import IconCarSuv from '@tabler/icons-react-native/IconCarSuv';
 import IconTruck from '@tabler/icons-react-native/IconTruck';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { IconComponent } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { IconPickup, IconSuv } from '@/components/ui/vehicle-icons';
 import type { Vehicle } from '@/db/schema/customer-tables';
 import type { VehicleSize } from '@/domain/vehicle';
 import { describeVehicle } from '@/utils/describe-vehicle';
@@ -13,9 +13,9 @@ import { formatVehicleName } from '@/utils/format-text';
 export const VEHICLE_SIZE_ICONS: Record<VehicleSize, IconComponent> = {
   coupe: IconCar,
   sedan: IconCar,
-  smallSUV: IconCarSuv,
-  largeSUV: IconCarSuv,
-  truck: IconCarSuv,
+  smallSUV: IconSuv,
+  largeSUV: IconSuv,
+  truck: IconPickup,
   oversize: IconTruck,
 };
 

@@ -28,6 +28,13 @@ export function AddressLink({ address }: { address: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // The 48 pt target takes over the bottom padding of the row above it.
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
   address: { flex: 1 },
 });

@@ -38,6 +38,7 @@ export function AgendaJobCard({ job, now, isNext, hasPrimaryAction }: AgendaJobC
   const subtitle = joinDetails([formatVehicleName(job.vehicle), formatMoney(job.totals.totalCents)]);
   const badge = isNext && job.status === 'scheduled' ? NEXT_BADGE : getJobBadge(job);
   const step = getNextJobStep(job);
+  const hasAddress = isJobOpen(job.status) && job.address !== '';
   const isFinished = step === 'bookAgain';
 
   return (
@@ -49,9 +50,9 @@ export function AgendaJobCard({ job, now, isNext, hasPrimaryAction }: AgendaJobC
         trailing={<Badge {...badge} />}
         onPress={() => navigation.navigate('Job', { jobId: job.id })}
       />
-      {isJobOpen(job.status) && job.address !== '' && <AddressLink address={job.address} />}
+      {hasAddress && <AddressLink address={job.address} />}
       {!isFinished && (
-        <Row align="stretch" wrap style={styles.actions}>
+        <Row align="stretch" wrap style={[styles.actions, hasAddress && styles.actionsBelowAddress]}>
           {isJobUpcoming(job.status) && <OnMyWayButton jobId={job.id} style={styles.button} />}
           {(isNext || step !== 'startCheckIn') && (
             <NextStepButton
@@ -68,6 +69,7 @@ export function AgendaJobCard({ job, now, isNext, hasPrimaryAction }: AgendaJobC
 
 const styles = StyleSheet.create({
   actions: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  actionsBelowAddress: { paddingTop: 0 },
   // Sized by their labels, so that the buttons stack when they do not fit side by side.
   button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -1,21 +1,17 @@
-import IconMapPin from '@tabler/icons-react-native/IconMapPin';
-import IconMessage from '@tabler/icons-react-native/IconMessage';
-import IconPhone from '@tabler/icons-react-native/IconPhone';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ContactButtons } from '@/components/customers/contact-buttons';
 import { VEHICLE_SIZE_ICONS } from '@/components/customers/vehicle-row';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
+import { Column } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { StoredImage } from '@/components/ui/stored-image';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getThumbnailPath } from '@/domain/file-paths';
 import { isJobUpcoming } from '@/domain/job';
-import { useCallPhone, useOpenMap, useOpenTextComposer } from '@/hooks/use-contact-actions';
 import { useNow } from '@/hooks/use-now';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import type { JobWithReports } from '@/services/jobs/job-overview';
@@ -32,9 +28,6 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const now = useNow();
-  const callPhone = useCallPhone();
-  const openTextComposer = useOpenTextComposer();
-  const openMap = useOpenMap();
 
   const { customer, vehicle, address } = job;
   const coverPhotoId = job.reports.findLast((report) => report.coverPhotoId !== null)?.coverPhotoId;
@@ -74,37 +67,7 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
           {address}
         </Text>
       )}
-      {(customer.phone !== '' || address !== '') && (
-        <Row align="stretch">
-          {customer.phone !== '' && (
-            <>
-              <Button
-                label="Call"
-                icon={IconPhone}
-                variant="outline"
-                fill
-                onPress={() => callPhone.run(customer.phone)}
-              />
-              <Button
-                label="Text"
-                icon={IconMessage}
-                variant="outline"
-                fill
-                onPress={() => openTextComposer.run(customer.phone)}
-              />
-            </>
-          )}
-          {address !== '' && (
-            <Button
-              label="Map"
-              icon={IconMapPin}
-              variant="outline"
-              fill
-              onPress={() => openMap.run(address)}
-            />
-          )}
-        </Row>
-      )}
+      <ContactButtons phone={customer.phone} address={address} />
       {isUpcomingToday && customer.phone !== '' && <OnMyWayButton jobId={job.id} />}
     </Card>
   );

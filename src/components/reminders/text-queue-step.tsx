@@ -71,6 +71,7 @@ export function TextQueueStep({ progress }: { progress: TextQueueProgress }): Re
             label={`Text ${getFirstName(reminder.customer.name)}`}
             icon={IconMessage}
             size="large"
+            isSingleLine
             onPress={() => sendReminder(reminder)}
           />
         </>

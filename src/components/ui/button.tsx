@@ -23,6 +23,8 @@ interface ButtonProps extends Action {
   size?: ControlSize;
   /** Shares a row's width equally with its siblings. */
   fill?: boolean;
+  /** Truncates `label`, which otherwise wraps. For a label that contains a name. */
+  isSingleLine?: boolean;
   disabled?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
@@ -43,6 +45,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   fill = false,
+  isSingleLine = false,
   accessibilityLabel = label,
   style,
   ...props
@@ -67,6 +70,7 @@ export function Button({
             weight="semibold"
             color={color}
             align="center"
+            numberOfLines={isSingleLine ? 1 : undefined}
             style={styles.label}
           >
             {label}

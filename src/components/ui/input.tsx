@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   // The surrounding box draws the focus outline.
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: TARGET_SIZE.regular,
     paddingLeft: 0,
     paddingRight: SPACING.md,
     fontFamily: FONT_FAMILY.regular,
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   regular: { minHeight: TARGET_SIZE.regular, fontSize: TEXT_SIZE.md.fontSize },
-  large: { minHeight: TARGET_SIZE.large, fontSize: TEXT_SIZE.lg.fontSize },
+  large: { minWidth: TARGET_SIZE.large, minHeight: TARGET_SIZE.large, fontSize: TEXT_SIZE.lg.fontSize },
   multiline: { minHeight: 96, paddingTop: SPACING.md, paddingBottom: SPACING.md, textAlignVertical: 'top' },
 });

@@ -61,7 +61,7 @@ export function ListRow({
       accessibilityHint={accessibilityHint}
       onPress={onPress}
       size={size}
-      style={styles.row}
+      style={[styles.row, size === 'large' && styles.largeRow]}
     >
       {content}
     </Touchable>
@@ -70,4 +70,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  largeRow: { paddingVertical: SPACING.sm },
 });
