@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { createRef, useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
@@ -30,9 +30,18 @@ function renderCamera({ takePictureAsync = jest.fn(), ...props } = {}) {
       {...props}
     />,
   );
+  act(() => jest.advanceTimersToNextTimer());
 
   return { camera: ref.current, libraryProps: CameraView.mock.lastCall[0] };
 }
+
+test('mounts no native view in the commit that can remove the previous one', () => {
+  CameraView.mockClear();
+
+  render(<NativeCameraView accessibilityLabel="Front" />);
+
+  expect(CameraView).not.toHaveBeenCalled();
+});
 
 test('returns the URI of the photo', async () => {
   const { camera } = renderCamera({ takePictureAsync: async () => ({ uri: 'file:///cache/Camera/1.jpg' }) });

@@ -1,5 +1,5 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { Camera, CameraViewProps } from '@/platform/camera';
@@ -32,6 +32,22 @@ async function takePicture(camera: CameraView): Promise<string | null> {
   }
 }
 
+/**
+ * Returns true from the frame after mounting. Android can create a new camera view before it destroys the one
+ * that the same commit removed, and destroying a view unbinds every camera.
+ */
+function useIsPastFirstFrame(): boolean {
+  const [isPastFirstFrame, setIsPastFirstFrame] = useState(false);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsPastFirstFrame(true));
+
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  return isPastFirstFrame;
+}
+
 export function NativeCameraView({
   ref,
   accessibilityLabel,
@@ -40,8 +56,9 @@ export function NativeCameraView({
   onReady,
   onMountError,
   onBarcodeScanned,
-}: CameraViewProps): ReactElement {
+}: CameraViewProps): ReactElement | null {
   const cameraRef = useRef<CameraView>(null);
+  const isPastFirstFrame = useIsPastFirstFrame();
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -50,6 +67,8 @@ export function NativeCameraView({
       return takePicture(cameraRef.current);
     },
   }));
+
+  if (!isPastFirstFrame) return null;
 
   return (
     <CameraView
