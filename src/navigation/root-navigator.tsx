@@ -5,6 +5,7 @@ import { useHandOverStore } from '@/stores/hand-over-store';
 
 import { HandOverNavigator } from './hand-over-navigator';
 import { navigationRef } from './navigation-ref';
+import { createRootRouter } from './root-router';
 import { RootStack } from './root-stack';
 import { renderBackupRoutes } from './routes/backup-routes';
 import { renderCaptureRoutes } from './routes/capture-routes';
@@ -46,7 +47,7 @@ export function RootNavigator(): ReactElement {
       initialState={returnRoutes ? { routes: returnRoutes } : undefined}
       onReady={() => useHandOverStore.setState({ returnRoutes: null })}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator UNSTABLE_router={createRootRouter} screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {renderBackupRoutes()}
         {renderCaptureRoutes()}
