@@ -83,6 +83,9 @@ const HERMES_MISSING_STATICS = [
   'Intl.PluralRules',
   'Intl.ListFormat',
   'Intl.Segmenter',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.Locale',
   'AbortSignal.timeout',
   'AbortSignal.any',
 ];
@@ -113,6 +116,10 @@ const hermesRules = {
       selector:
         'MemberExpression[property.name=/^(map|filter|reduce|forEach|some|every|find|flatMap|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
       message: `Iterator helpers: ${HERMES_MESSAGE}`,
+    },
+    {
+      selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0][arguments.0.value!="utf-8"]',
+      message: 'On a phone, TextDecoder supports only utf-8.',
     },
   ],
 };
