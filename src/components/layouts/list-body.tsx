@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Action } from '@/components/ui/button';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
@@ -40,6 +41,8 @@ export function ListBody<Item>({
   createAction,
 }: ListBodyProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
+  // The keyboard overlaps the screen, and would cover the action of a search without results.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const header = listHeader ? <View style={styles.row}>{listHeader}</View> : null;
 
   function loadNextPage(): void {
@@ -49,7 +52,10 @@ export function ListBody<Item>({
   function renderItems(items: readonly Item[]): ReactElement {
     if (items.length === 0) {
       return (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.emptyContent, { paddingBottom: keyboardHeight }]}
+        >
           {header}
           <EmptyState {...emptyState} />
         </ScrollView>

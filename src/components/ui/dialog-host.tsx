@@ -36,7 +36,8 @@ export function DialogHost(): ReactElement | null {
     <AlertDialog.Root open onOpenChange={dismissDialog}>
       <AlertDialog.Portal>
         <AlertDialog.Overlay style={styles.overlay}>
-          <AlertDialog.Content>
+          {/* A collapsed view has no native view to take screen reader focus or the escape gesture. */}
+          <AlertDialog.Content collapsable={false} accessibilityViewIsModal>
             <View style={[styles.dialog, dialogFrame]}>
               <ScrollView bounces={false} contentContainerStyle={styles.content}>
                 <Column gap="sm">

@@ -24,10 +24,10 @@ export function Notice({ message, tone = 'info' }: NoticeProps): ReactElement {
   const color = TONE_COLORS[tone];
 
   return (
-    <Row align="flex-start" aria-live="polite">
+    <Row align="flex-start">
       <Icon icon={tone === 'info' ? IconInfoCircle : IconAlertTriangle} color={color} />
       <Column fill>
-        <Text size="sm" color={color}>
+        <Text size="sm" color={color} aria-live="polite">
           {message}
         </Text>
       </Column>

@@ -53,6 +53,8 @@ function ToastMessage({
           <Touchable
             key={action.label}
             accessibilityLabel={action.label}
+            // The toast's swipe responder would otherwise take over any touch that moves 2 points.
+            cancelable={false}
             onPress={() => runAction(action)}
             style={styles.action}
           >
