@@ -7,7 +7,7 @@ import { launchChromium } from '../support/chromium';
 import { renderScene, type SceneView } from './render-scene';
 
 const OUTPUT_DIRECTORY = 'dev/demo/photos';
-const OUTPUT_SIZE = { width: 1024, height: 768 };
+const OUTPUT_SIZE = { width: 840, height: 1120 };
 const SUPERSAMPLING = 1.5;
 
 const CLOSEUP_VIEWS: Record<string, SceneView> = {
@@ -18,7 +18,7 @@ const CLOSEUP_VIEWS: Record<string, SceneView> = {
 
 function getAngleView(angle: number, isDirty: boolean): SceneView {
   const azimuth = (-(angle - 1) * Math.PI) / 4;
-  const distance = angle % 4 === 1 ? 6.6 : 8.2;
+  const distance = angle % 4 === 1 ? 6 : 7.6;
 
   return {
     cameraPosition: [Math.cos(azimuth) * distance, 1.85, Math.sin(azimuth) * distance],

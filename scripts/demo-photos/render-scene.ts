@@ -6,7 +6,7 @@ export interface SceneView {
   isDirty: boolean;
 }
 
-const FOCAL_LENGTH = 1.45;
+const FOCAL_LENGTH = 1.04;
 const MAX_DISTANCE = 13;
 const SURFACE_DISTANCE = 0.002;
 const SUN_DIRECTION = normalizeVector([0.35, 0.85, -0.4]);
@@ -37,7 +37,7 @@ function getNoise(x: number, y: number): number {
 }
 
 function getSkyColor([x, y, z]: Vector): Vector {
-  const azimuth = Math.atan2(z, x);
+  const azimuth = Math.abs(Math.atan2(z, x));
   const treeHeight = 0.045 + 0.05 * getNoise(azimuth * 5, 1) + 0.012 * getNoise(azimuth * 40, 2);
   if (y < treeHeight)
     return mixColors([0.05, 0.13, 0.05], [0.12, 0.24, 0.09], getNoise(azimuth * 50, y * 70));
@@ -121,8 +121,8 @@ export function renderScene(view: SceneView, width: number, height: number): Uin
   const up = normalizeVector(addScaled([0, 1, 0], forward, -forward[1]));
 
   for (let index = 0; index < width * height; index += 1) {
-    const offsetX = ((index % width) - width / 2) / height / FOCAL_LENGTH;
-    const offsetY = (height / 2 - Math.floor(index / width)) / height / FOCAL_LENGTH;
+    const offsetX = ((index % width) - width / 2) / width / FOCAL_LENGTH;
+    const offsetY = (height / 2 - Math.floor(index / width)) / width / FOCAL_LENGTH;
     const color = traceRay(view, normalizeVector(addScaled(addScaled(forward, right, offsetX), up, offsetY)));
 
     pixels.set(

@@ -54,7 +54,7 @@ export function getTruckDistance(x: number, y: number, signedZ: number): number 
     z - 0.95 + cabHeight * 0.24,
     0.12,
   );
-  const bed = getBoxDistance(Math.abs(x + 1.9) - 0.74, 0.85 - y, z - 0.82, 0.04);
+  const bed = getBoxDistance(Math.abs(x + 1.9) - 0.74, 1 - y, z - 0.82, 0.04);
   const wheelArch = Math.max(axleDistance - 0.53, 0.55 - z);
   const wheel = getBoxDistance(axleDistance - WHEEL_RADIUS, Math.abs(z - 0.85) - 0.16, -1, 0.07);
   const bumper = getBoxDistance(
