@@ -1,5 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
+import { DAY_MS } from './time-units';
+
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
 /** The `YYYY-MM-DD` that a text means in each order, or null. Only forms such as `01/02/2026` can differ. */
@@ -15,7 +17,6 @@ const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SERIAL_DATE_PATTERN = /^[3-5]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 function parseYear(text: string): number {
   if (/^\d{4}$/.test(text)) return Number(text);

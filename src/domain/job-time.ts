@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './time-units';
 
 /** Seven days. Queries for overlapping jobs look back this far. */
 export const MAX_JOB_DURATION_MINUTES: number = 7 * 24 * 60;

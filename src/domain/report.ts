@@ -50,12 +50,6 @@ export interface Signer {
   name: string;
 }
 
-export function getReportState(signedPhases: readonly ReportPhase[]): ReportState {
-  if (signedPhases.includes('handBack')) return 'completed';
-
-  return signedPhases.includes('checkIn') ? 'checkedIn' : 'draft';
-}
-
 /** Returns the phase whose signature locks a photo of `photoPhase`. */
 export function getReportPhase(photoPhase: PhotoPhase): ReportPhase {
   return photoPhase === 'out' ? 'handBack' : 'checkIn';

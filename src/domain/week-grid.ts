@@ -1,4 +1,6 @@
-import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR, type WeekSlot } from './week';
+import { clampNumber } from './clamp-number';
+import { MINUTES_PER_HOUR } from './time-units';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, type WeekSlot } from './week';
 import { MIN_SEGMENT_MINUTES } from './week-layout';
 
 // The geometry of the week grid, in points. The drag calls these worklets on the UI thread, so they may call
@@ -10,11 +12,6 @@ export const GUTTER_WIDTH = 36;
 const SNAP_MINUTES = 15;
 const EDGE_HEIGHT = 64;
 const MAX_SCROLL_POINTS_PER_MS = 0.5;
-
-function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function convertMinutesToPoints(minutes: number): number {
   'worklet';

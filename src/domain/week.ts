@@ -2,9 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { TimeRange } from './job-time';
+import { MINUTES_PER_HOUR } from './time-units';
 
 export const DAYS_PER_WEEK = 7;
-export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 
 /** A wall-clock position in a week. On a daylight-saving day it differs from the time since midnight. */

@@ -1,7 +1,5 @@
 import { buildTelUrl } from '@/domain/dial-string';
 import { UserFacingError } from '@/domain/errors';
-import type { TextMessage } from '@/platform/messaging';
-import { type SendResult, sendText } from '@/services/messaging/send-message';
 
 import { type ServiceMutation, useServiceMutation } from './use-service-mutation';
 
@@ -29,11 +27,4 @@ export function useOpenTextComposer(): ServiceMutation<string> {
     },
     { errorMessage: 'Couldn’t open your messages app.', isReadOnly: true },
   );
-}
-
-export function useSendText(): ServiceMutation<TextMessage, SendResult> {
-  return useServiceMutation(({ platform }, message: TextMessage) => sendText(platform, message), {
-    errorMessage: 'Couldn’t open your messages app.',
-    isReadOnly: true,
-  });
 }

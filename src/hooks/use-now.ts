@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from './use-services';
+import { MINUTE_MS } from '@/domain/time-units';
 
-const MINUTE_MS = 60_000;
+import { useServices } from './use-services';
 
 /** Returns the current time, updated at the start of each minute and on returning to the foreground. */
 export function useNow(): number {

@@ -2,18 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { countCheckedInJobs } from '@/db/repositories/allowance-repository';
 import { toLocalMonth } from '@/domain/local-date';
-import { isFeatureAllowed, type PaidFeature, type Tier } from '@/domain/tier';
+import { isFeatureAllowed, type PaidFeature } from '@/domain/tier';
 import { useEntitlementStore } from '@/stores/entitlement-store';
 
 import { useNow } from './use-now';
 import { useServiceQuery } from './use-service-query';
 
-export function useTier(): Tier {
-  return useEntitlementStore((state) => state.tier);
-}
-
 export function useHasFeature(feature: PaidFeature): boolean {
-  return isFeatureAllowed(useTier(), feature);
+  return useEntitlementStore(({ tier }) => isFeatureAllowed(tier, feature));
 }
 
 export function useMonthlyCheckInCountQuery(): UseQueryResult<number> {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { emailField, phoneField } from './contact-fields';
-import { createOptionalIntegerField, createTextField, MAX_NOTE_LENGTH } from './fields';
+import { createOptionalIntegerField, createTextField, MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH } from './fields';
 
-export const MAX_ADDRESS_LENGTH = 300;
 const MAX_RETURN_INTERVAL_DAYS = 730;
 
 export const customerFormSchema = z.object({

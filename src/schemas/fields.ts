@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { formatMoney, MAX_AMOUNT_CENTS, parseMoney } from '@/domain/money';
 
 export const MAX_NAME_LENGTH = 120;
+export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_NOTE_LENGTH = 2000;
 
 const INVALID_MONEY_MESSAGE = `Enter an amount like 120 or 1,200.50, up to ${formatMoney(MAX_AMOUNT_CENTS)}`;

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { MAX_JOB_DURATION_MINUTES } from '@/domain/job-time';
 
-import { MAX_ADDRESS_LENGTH } from './customer-form';
-import { createTextField, MAX_NOTE_LENGTH } from './fields';
+import { createTextField, MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH } from './fields';
 
 export const jobDetailsSchema = z.object({
   address: createTextField(MAX_ADDRESS_LENGTH),

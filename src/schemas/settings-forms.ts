@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
 import { emailField, phoneField } from './contact-fields';
-import { createOptionalIntegerField, createTextField, optionalMoneyField } from './fields';
+import {
+  createOptionalIntegerField,
+  createTextField,
+  MAX_ADDRESS_LENGTH,
+  optionalMoneyField,
+} from './fields';
 
-const MAX_ADDRESS_LENGTH = 300;
 const MAX_WAIVER_LENGTH = 5000;
 const MAX_INVOICE_NUMBER = 99_999_999;
 

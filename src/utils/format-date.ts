@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '@/domain/time-units';
 
 /** `11:00 AM` */
 export function formatTime(timestamp: number): string {

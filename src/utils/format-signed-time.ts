@@ -1,7 +1,7 @@
+import { MINUTE_MS, MINUTES_PER_HOUR } from '@/domain/time-units';
+
 import { formatDate, formatTime } from './format-date';
 
-const MINUTES_PER_HOUR = 60;
-const MS_PER_MINUTE = 60_000;
 // No time zone changed its offset on this day, so every time of day exists in it.
 const REFERENCE_DAY = [2001, 0, 10] as const;
 
@@ -12,14 +12,14 @@ export function getUtcOffsetMinutes(timestamp: number): number {
 
 /** `11:00 AM`, as a clock at `utcOffsetMinutes` showed it, whatever the device's time zone. */
 export function formatTimeAtOffset(timestamp: number, utcOffsetMinutes: number): string {
-  const clock = new Date(timestamp + utcOffsetMinutes * MS_PER_MINUTE);
+  const clock = new Date(timestamp + utcOffsetMinutes * MINUTE_MS);
 
   return formatTime(new Date(...REFERENCE_DAY, clock.getUTCHours(), clock.getUTCMinutes()).getTime());
 }
 
 /** `Jan 7, 2027` */
 export function formatDateAtOffset(timestamp: number, utcOffsetMinutes: number): string {
-  const clock = new Date(timestamp + utcOffsetMinutes * MS_PER_MINUTE);
+  const clock = new Date(timestamp + utcOffsetMinutes * MINUTE_MS);
 
   return formatDate(new Date(clock.getUTCFullYear(), clock.getUTCMonth(), clock.getUTCDate()).getTime());
 }

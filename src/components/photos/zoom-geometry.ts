@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/clamp-number';
+
 export interface Size {
   width: number;
   height: number;
@@ -15,11 +17,6 @@ export interface Zoom extends Point {
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
-
-function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Scales so that the detail under `focalPoint`, measured from the viewport's top left corner, stays there. */
 export function scaleAroundPoint(

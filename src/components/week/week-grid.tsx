@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import type { TimeRange } from '@/domain/job-time';
-import { DAYS_PER_WEEK, getSlotTime, MINUTES_PER_HOUR, type WeekSlot } from '@/domain/week';
+import { MINUTES_PER_HOUR } from '@/domain/time-units';
+import { DAYS_PER_WEEK, getSlotTime, type WeekSlot } from '@/domain/week';
 import { convertMinutesToPoints, GRID_HEIGHT, GUTTER_WIDTH } from '@/domain/week-grid';
 import { type JobSegment, layOutWeek } from '@/domain/week-layout';
 import type { DragState } from '@/hooks/use-job-drag';

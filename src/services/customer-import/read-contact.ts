@@ -1,6 +1,6 @@
 import { isMobileLabel, parsePhone } from '@/domain/phone';
 import { emailField } from '@/schemas/contact-fields';
-import { MAX_ADDRESS_LENGTH } from '@/schemas/customer-form';
+import { MAX_ADDRESS_LENGTH } from '@/schemas/fields';
 
 import type { AddressColumns } from './import-columns';
 import { collapseWhitespace, removeNumberFormat, type RowReader } from './row-reader';
