@@ -17,16 +17,13 @@ export function BackupPasswordCard({ control }: { control: Control<BackupForm> }
     <SectionCard icon={IconLock} title="Privacy">
       <SwitchRow
         label="Protect with a password"
-        description="Without one, anyone with the file can open it."
+        description={hasPassword ? undefined : 'Without one, anyone with the file can open it.'}
         isOn={hasPassword}
         onChange={(isOn) => void onChange(isOn)}
       />
       {hasPassword && (
         <>
-          <Notice
-            tone="warning"
-            message="Write it down. A lost password can’t be recovered, and the backup won’t open without it."
-          />
+          <Notice tone="warning" message="Write it down. A lost password can’t be recovered." />
           <FormTextField
             control={control}
             name="password"
