@@ -10,8 +10,7 @@ export const scenes: Scene[] = [
     async run({ page, captureScreen }) {
       await pressControls(page, 'Money');
       await captureScreen('week');
-      await page.getByRole('radio', { name: 'Month' }).click();
-      await pressControls(page, 'Previous month');
+      await pressControls(page, 'Month', 'Previous month');
       await captureScreen('month');
       await pressControls(page, 'Year', 'Previous year');
       await captureScreen('year');

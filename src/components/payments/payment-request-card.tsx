@@ -49,7 +49,7 @@ function PaymentLinkPreview({ invoice }: { invoice: InvoiceDetail }): ReactEleme
         <Column fill gap="xs">
           <Text weight="semibold">Scan to pay {formatMoney(cents)}</Text>
           <Text size="sm" numberOfLines={3}>
-            {PAYMENT_LINK_LABELS[link.kind]}: {link.recipient}
+            {`${PAYMENT_LINK_LABELS[link.kind]}\n${link.recipient}`}
           </Text>
           <Text size="sm" color="secondaryText">
             Tap the code to fill the screen

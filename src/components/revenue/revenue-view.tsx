@@ -61,7 +61,7 @@ export function RevenueView({ outstanding, onOpenInvoices }: RevenueViewProps): 
             <ListRow
               icon={IconFileExport}
               title="Export CSV"
-              subtitle={formatPeriod(revenue.period)}
+              subtitle={`Payments for ${formatPeriod(revenue.period)}`}
               trailing={canExport ? undefined : <Badge label="Pro" tone="success" />}
               onPress={() => csvExport.run(revenue.period)}
             />

@@ -17,21 +17,20 @@ import { renderPdfDocument } from '@/services/pdf/pdf-document';
 import { printPdf } from '@/services/pdf/print-pdf';
 import type { PdfMessage } from '@/services/pdf/send-pdf';
 import type { ServiceContext } from '@/services/service-context';
-import { splitIntoChunks } from '@/utils/collections';
 import { formatDate } from '@/utils/format-date';
 import { describeBalance, formatPaymentDate, formatPaymentTitle } from '@/utils/format-invoice';
 import { joinDetails } from '@/utils/format-text';
 
 import { buildInvoiceMessage, getPaymentRequest, type PaymentRequest } from './payment-request';
 
-const LINKS_PER_ROW = 3;
-
+// Five codes of 108 pt fill the page's width.
 const INVOICE_STYLES = `
 .balance { align-items: baseline; border: 0.75pt solid #d4d4d4; border-left: 4pt solid var(--accent); display: flex; justify-content: space-between; padding: 8pt 12pt; }
 .balance-amount { font-size: 18pt; font-weight: 700; white-space: nowrap; }
 .payment-links { display: flex; }
-.payment-link { padding: 0 6pt; text-align: center; width: 33.3%; }
-.payment-link svg { display: block; height: 112pt; margin: 0 auto; width: 112pt; }
+.payment-link { flex: 1; min-width: 0; text-align: center; }
+.payment-link p { padding: 0 3pt; }
+.payment-link svg { display: block; height: 108pt; margin: 0 auto; width: 108pt; }
 `;
 
 function getDocumentTitle({ status, number }: InvoiceSummary): string {
@@ -68,7 +67,7 @@ async function renderPaymentLink({ kind, url, recipient }: PaymentLink, cents: n
   return html`
     <div class="payment-link">
       ${trustMarkup(await QRCode.toString(url, { type: 'svg' }))}
-      <p class="strong">${joinDetails([PAYMENT_LINK_LABELS[kind], formatMoney(cents)])}</p>
+      <p class="strong small">${joinDetails([PAYMENT_LINK_LABELS[kind], formatMoney(cents)])}</p>
       <p class="muted small">${recipient}</p>
     </div>
   `;
@@ -78,11 +77,8 @@ async function renderPaymentLinks({ links, cents }: PaymentRequest): Promise<Htm
   if (links.length === 0) return null;
 
   const linkBlocks = await Promise.all(links.map((link) => renderPaymentLink(link, cents)));
-  const rows = splitIntoChunks(linkBlocks, LINKS_PER_ROW).map(
-    (row) => html`<div class="payment-links">${row}</div>`,
-  );
 
-  return renderSection('Scan to pay', rows);
+  return renderSection('Scan to pay', [html`<div class="payment-links">${linkBlocks}</div>`]);
 }
 
 /** A paid invoice is titled as a receipt and has no payment links. */
