@@ -27,6 +27,9 @@ export const TEXT_SIZE = {
 } as const;
 export type TextSize = keyof typeof TEXT_SIZE;
 
+/** Limits the labels of controls, so that two or three still fit in one row. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
+
 export const SHADOW = {
   card: '0 1px 3px rgba(0, 0, 0, 0.08)',
   floating: '0 4px 12px rgba(0, 0, 0, 0.28)',

@@ -1,5 +1,6 @@
 const { act, configure } = require('@testing-library/react-native');
 const { notifyManager } = require('@tanstack/react-query');
+const { Dimensions } = require('react-native');
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // TanStack Query notifies from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
+
+// React Native's mock has a fontScale of 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // In fake time.
 configure({ asyncUtilTimeout: 3000 });

@@ -75,6 +75,11 @@ export const scenes: Scene[] = [
       await markDamage(context);
       await pressControls(page, 'Next');
       await captureScreen('13-review');
+      await pressControls(page, 'Hand to customer');
+      await getControl(page, 'Unlock').waitFor();
+      await captureScreen('14-customer-review');
+      await pressControls(page, 'Looks right — sign');
+      await captureScreen('15-signature');
     },
   },
   {

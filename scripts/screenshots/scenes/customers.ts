@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { getDemoId } from '@dev/demo/demo-ids';
 
 import { fillField, getControl, openRoute, pressControls } from '../../support/preview-page';
-import type { Scene } from '../scene';
+import type { Scene, SceneContext } from '../scene';
 
 const CSV_TEXT = [
   'Name,Phone,Email,Address,Vehicle,Last visit,Birthday',
@@ -22,6 +22,20 @@ async function chooseCsvFile(page: Page, text: string): Promise<void> {
   ]);
 
   await fileChooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function captureEmptyLists({ page, captureScreen }: SceneContext): Promise<void> {
+  const ownerParams = { owner: { customerId: getDemoId('customer', 'dana') }, ownerName: 'Dana Reyes' };
+
+  await openRoute(page, 'ArchivedCustomers', { searchText: '' });
+  await captureScreen('empty-archived');
+  await openRoute(page, 'JobHistory', ownerParams);
+  await captureScreen('empty-jobs');
+  await openRoute(page, 'Gallery', ownerParams);
+  await captureScreen('empty-gallery');
+  await openRoute(page, 'VehiclePicker', { requestId: 'screenshot' });
+  await captureScreen('empty-picker');
+  await pressControls(page, 'Back', 'Back', 'Back', 'Back');
 }
 
 export const scenes: Scene[] = [
@@ -84,6 +98,8 @@ export const scenes: Scene[] = [
     async run({ page, captureScreen }) {
       await pressControls(page, 'Customers');
       await captureScreen('empty');
+      await captureEmptyLists({ page, captureScreen });
+
       await pressControls(page, 'Add customer', 'From contacts');
       await captureScreen('form');
       await pressControls(page, 'Save');

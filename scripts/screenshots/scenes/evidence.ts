@@ -76,6 +76,8 @@ export const scenes: Scene[] = [
       await captureScreen('hand-back');
       await scrollToHeading(page, 'What you confirm');
       await captureScreen('statement');
+      await pressControls(page, 'Left side · After');
+      await captureScreen('photo');
     },
   },
 ];

@@ -1,5 +1,7 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/empty-state';
 
@@ -10,12 +12,16 @@ interface ErrorScreenProps {
 }
 
 export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
   return (
-    <EmptyState
-      icon={IconAlertTriangle}
-      title={title}
-      message={message}
-      action={{ label: 'Try again', onPress: onRetry }}
-    />
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <EmptyState
+        icon={IconAlertTriangle}
+        title={title}
+        message={message}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }

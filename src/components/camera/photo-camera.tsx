@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { FittedFrame, type FrameSize } from '@/components/capture/fitted-frame';
 import { useBottomInset } from '@/components/layouts/use-bottom-inset';
+import { ScrollBody } from '@/components/layouts/scroll-body';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
@@ -63,13 +64,15 @@ function ActiveCamera({
   return (
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
       {status === 'failed' ? (
-        <EmptyState
-          icon={IconCameraOff}
-          title="The camera didn’t start"
-          message="Close any other app that’s using it."
-          size="large"
-          action={{ label: 'Try again', onPress: () => setStatus('starting') }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon={IconCameraOff}
+            title="The camera didn’t start"
+            message="Close any other app that’s using it."
+            size="large"
+            action={{ label: 'Try again', onPress: () => setStatus('starting') }}
+          />
+        </ScrollBody>
       ) : (
         <Column fill>
           {guide}

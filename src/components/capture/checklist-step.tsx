@@ -7,8 +7,8 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ScrollBody } from '@/components/layouts/scroll-body';
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/flex';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { SectionCard } from '@/components/ui/section-card';
@@ -71,7 +71,7 @@ export function ChecklistStep({ checkIn, onBack, onNext }: ChecklistStepProps): 
           notePlaceholder="Check engine, tire pressure"
         />
         <SectionCard icon={IconGauge} title="Readings">
-          <Row align="flex-start">
+          <AdaptiveRow>
             <FormTextField
               control={control}
               name="odometerMiles"
@@ -89,7 +89,7 @@ export function ChecklistStep({ checkIn, onBack, onNext }: ChecklistStepProps): 
               size="large"
               fill
             />
-          </Row>
+          </AdaptiveRow>
           <Notice message="Leave a reading blank if you can’t see it. It prints as “Not recorded”." />
         </SectionCard>
       </ScrollBody>

@@ -97,7 +97,7 @@ export function MarkPlacement({
         <DiagramPanel>
           <Row>
             <Column fill>
-              <Text size="lg" weight="semibold" aria-live="polite">
+              <Text size="lg" weight="semibold" aria-live="polite" maxFontSizeMultiplier={1.3}>
                 What’s on the {getPanelName(body, newPosition.x, newPosition.y)}?
               </Text>
             </Column>

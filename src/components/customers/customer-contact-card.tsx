@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
+import { Column } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import type { Customer } from '@/db/schema/customer-tables';
 
@@ -14,7 +15,7 @@ export function CustomerContactCard({ customer }: { customer: Customer }): React
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <AdaptiveRow>
         <CustomerAvatar name={name} />
         <Column fill>
           <Text size="lg" weight="bold">
@@ -24,7 +25,7 @@ export function CustomerContactCard({ customer }: { customer: Customer }): React
             {details.join('\n') || 'No contact details yet'}
           </Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
       <ContactButtons phone={phone} email={email} address={address} />
     </Card>
   );

@@ -2,8 +2,8 @@ import IconCar from '@tabler/icons-react-native/IconCar';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { Row } from '@/components/ui/flex';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { OptionGrid } from '@/components/ui/option-grid';
 import { SectionCard } from '@/components/ui/section-card';
@@ -28,10 +28,10 @@ export function VehicleFieldsCard({ children }: { children?: ReactNode }): React
           columnCount={3}
         />
       </FieldFrame>
-      <Row align="flex-start" gap="md">
+      <AdaptiveRow>
         <FormTextField control={control} name="year" label="Year" kind="integer" returnKeyType="next" fill />
         <FormTextField control={control} name="make" label="Make" kind="name" returnKeyType="next" fill />
-      </Row>
+      </AdaptiveRow>
       <FormTextField
         control={control}
         name="model"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { EditorLayout } from '@/components/layouts/editor-layout';
-import { Row } from '@/components/ui/flex';
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import type { CustomerVehicle } from '@/db/repositories/vehicle-repository';
@@ -54,7 +54,7 @@ export function VehicleForm({ title, customerId, vehicle, onSaved }: VehicleForm
       >
         <VinFieldCard />
         <VehicleFieldsCard>
-          <Row align="flex-start" gap="md">
+          <AdaptiveRow>
             <FormTextField
               control={form.control}
               name="color"
@@ -64,7 +64,7 @@ export function VehicleForm({ title, customerId, vehicle, onSaved }: VehicleForm
               fill
             />
             <FormTextField control={form.control} name="plate" label="Plate" kind="code" fill />
-          </Row>
+          </AdaptiveRow>
         </VehicleFieldsCard>
       </EditorLayout>
     </FormProvider>

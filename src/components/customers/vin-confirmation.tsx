@@ -22,13 +22,20 @@ export function VinConfirmation({ vin, onConfirm, onRetry }: VinConfirmationProp
   return (
     <Column gap="md">
       <Column gap="xs" aria-live="polite">
-        <Text color="secondaryText" align="center">
+        <Text color="secondaryText" align="center" maxFontSizeMultiplier={1.3}>
           Does this match the vehicle?
         </Text>
-        <Text size="xl" weight="bold" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          size="xl"
+          weight="bold"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+        >
           {vin}
         </Text>
-        <Text weight="medium" align="center">
+        <Text weight="medium" align="center" maxFontSizeMultiplier={1.3}>
           {joinDetails([modelYear?.toString(), makes.join(' or ')])}
         </Text>
       </Column>

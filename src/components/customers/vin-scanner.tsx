@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionFooter } from '@/components/layouts/action-footer';
+import { ScrollBody } from '@/components/layouts/scroll-body';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
@@ -51,13 +52,15 @@ export function VinScanner({ isTorchOn, onConfirm, onRetry }: VinScannerProps): 
 
   if (cameraStatus === 'failed') {
     return (
-      <EmptyState
-        icon={IconCameraOff}
-        title="The camera didn’t start"
-        message="Try again, or go back and type the VIN."
-        size="large"
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
+      <ScrollBody>
+        <EmptyState
+          icon={IconCameraOff}
+          title="The camera didn’t start"
+          message="Try again, or go back and type the VIN."
+          size="large"
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      </ScrollBody>
     );
   }
 
@@ -79,7 +82,7 @@ export function VinScanner({ isTorchOn, onConfirm, onRetry }: VinScannerProps): 
       <ActionFooter>
         {vin === null ? (
           <>
-            <Text align="center">
+            <Text align="center" maxFontSizeMultiplier={1.3}>
               Aim at the barcode on the driver’s door jamb or at the base of the windshield.
             </Text>
             <Button

@@ -5,9 +5,11 @@ import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { formatMoney } from '@/domain/money';
 import type { DayAgenda } from '@/services/jobs/day-agenda';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { formatCount } from '@/utils/format-text';
 
 export function AgendaSummaryCard({ agenda }: { agenda: DayAgenda }): ReactElement {
+  const isLargeText = useIsLargeText();
   const expectedText = formatMoney(agenda.expectedCents);
 
   return (
@@ -17,11 +19,11 @@ export function AgendaSummaryCard({ agenda }: { agenda: DayAgenda }): ReactEleme
           <Text size="sm" color="secondaryText">
             Expected today
           </Text>
-          <Text size="xxl" weight="bold" maxFontSizeMultiplier={1.4}>
+          <Text size="xxl" weight="bold">
             {expectedText}
           </Text>
         </Column>
-        <Column align="flex-end">
+        <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text weight="semibold">{formatCount(agenda.jobs.length, 'job')}</Text>
           <Text size="sm" color="secondaryText">
             {formatMoney(agenda.collectedCents)} collected

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ContactButtons } from '@/components/customers/contact-buttons';
 import { VEHICLE_SIZE_ICONS } from '@/components/customers/vehicle-row';
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
@@ -15,7 +16,7 @@ import { isJobUpcoming } from '@/domain/job';
 import { useNow } from '@/hooks/use-now';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import type { JobWithReports } from '@/services/jobs/job-overview';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { RADIUS } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/use-theme';
 import { formatJobTime } from '@/utils/format-job-time';
 import { formatVehicleName, joinDetails } from '@/utils/format-text';
@@ -41,26 +42,27 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
         accessibilityLabel={customer.name}
         accessibilityHint={joinDetails([vehicleText, timeText])}
         onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
-        style={styles.customerRow}
       >
-        {coverPhotoId ? (
-          <StoredImage path={getThumbnailPath(coverPhotoId)} style={styles.cover} />
-        ) : (
-          <View style={[styles.cover, styles.coverPlaceholder]}>
-            <Icon icon={VEHICLE_SIZE_ICONS[vehicle.size]} size={32} color="primaryText" />
-          </View>
-        )}
-        <Column fill>
-          <Text size="lg" weight="bold">
-            {customer.name}
-          </Text>
-          <Text size="sm" color="secondaryText">
-            {vehicleText}
-          </Text>
-          <Text size="sm" weight="medium">
-            {timeText}
-          </Text>
-        </Column>
+        <AdaptiveRow>
+          {coverPhotoId ? (
+            <StoredImage path={getThumbnailPath(coverPhotoId)} style={styles.cover} />
+          ) : (
+            <View style={[styles.cover, styles.coverPlaceholder]}>
+              <Icon icon={VEHICLE_SIZE_ICONS[vehicle.size]} size={32} color="primaryText" />
+            </View>
+          )}
+          <Column fill>
+            <Text size="lg" weight="bold">
+              {customer.name}
+            </Text>
+            <Text size="sm" color="secondaryText">
+              {vehicleText}
+            </Text>
+            <Text size="sm" weight="medium">
+              {timeText}
+            </Text>
+          </Column>
+        </AdaptiveRow>
       </Touchable>
       {address !== '' && (
         <Text size="sm" color="secondaryText" selectable>
@@ -74,7 +76,6 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  customerRow: { flexDirection: 'row', gap: SPACING.md },
   cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: RADIUS.control },
   coverPlaceholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryTint },
 }));

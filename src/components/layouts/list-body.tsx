@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -44,6 +45,8 @@ export function ListBody<Item>({
   // The keyboard overlaps the screen, and would cover the action of a search without results.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const header = listHeader ? <View style={styles.row}>{listHeader}</View> : null;
+  const emptyAction =
+    createAction && emptyState.action ? { icon: IconPlus, ...emptyState.action } : emptyState.action;
 
   function loadNextPage(): void {
     if (query.hasNextPage) query.fetchNextPage?.({ cancelRefetch: false });
@@ -57,7 +60,7 @@ export function ListBody<Item>({
           contentContainerStyle={[styles.emptyContent, { paddingBottom: keyboardHeight }]}
         >
           {header}
-          <EmptyState {...emptyState} />
+          <EmptyState {...emptyState} action={emptyAction} />
         </ScrollView>
       );
     }

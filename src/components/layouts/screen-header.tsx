@@ -49,7 +49,7 @@ export function ScreenHeader({
     >
       <View style={[styles.row, isTabScreen && styles.tabRow]}>
         {headerLeading ?? backButton}
-        <Column fill>
+        <Column fill style={styles.titles}>
           <Text
             role="heading"
             size={isTabScreen ? 'xl' : 'lg'}
@@ -83,6 +83,7 @@ const useStyles = createStylesHook((colors) => ({
   header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.xs },
   tabRow: { minHeight: 72, paddingLeft: SPACING.lg },
+  titles: { paddingVertical: SPACING.xs },
   status: { marginLeft: SPACING.sm },
   lastStatus: { marginRight: SPACING.md },
 }));

@@ -80,7 +80,13 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             </View>
           </GestureDetector>
           <ActionFooter>
-            <Text weight="semibold" align="center" numberOfLines={3} aria-live="polite">
+            <Text
+              weight="semibold"
+              align="center"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              aria-live="polite"
+            >
               {photo?.caption}
             </Text>
             <Row>

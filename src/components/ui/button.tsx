@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { FILL_COLORS } from '@/theme/colors';
-import { type ControlSize, RADIUS, SPACING } from '@/theme/tokens';
+import { type ControlSize, MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
 
 import { Icon, type IconComponent } from './icon';
@@ -52,6 +53,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -64,12 +66,15 @@ export function Button({
       {(isRunning) => (
         <>
           {isRunning && <ActivityIndicator color={colors[color]} />}
-          {icon && !isRunning && <Icon icon={icon} color={color} size={size === 'large' ? 24 : 20} />}
+          {icon && !isRunning && !isLargeText && (
+            <Icon icon={icon} color={color} size={size === 'large' ? 24 : 20} />
+          )}
           <Text
-            size={size === 'large' ? 'lg' : 'md'}
+            size={size === 'large' && !isLargeText ? 'lg' : 'md'}
             weight="semibold"
             color={color}
             align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             numberOfLines={isSingleLine ? 1 : undefined}
             style={styles.label}
           >

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ControlSize, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import { Column } from './flex';
 import { Icon, type IconComponent } from './icon';
@@ -35,12 +36,15 @@ export function ListRow({
   accessibilityLabel = title,
   accessibilityHint = subtitle,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
+  // Large text takes the icon's width, and `trailing` moves below it.
   const content = (
     <>
-      {icon && <Icon icon={icon} size={24} color="primaryText" />}
+      {icon && !isLargeText && <Icon icon={icon} size={24} color="primaryText" />}
       {leading}
       <Column fill>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -48,8 +52,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </Column>
-      {trailing ?? (onPress && <Icon icon={IconChevronRight} color="secondaryText" />)}
+      {!isLargeText && trailing}
+      {onPress && !trailing && <Icon icon={IconChevronRight} color="secondaryText" />}
     </>
   );
 
@@ -70,5 +76,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  stackedTrailing: { alignItems: 'flex-end', paddingTop: SPACING.xs },
   largeRow: { paddingVertical: SPACING.sm },
 });

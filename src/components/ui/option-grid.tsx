@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { type ControlSize, SPACING } from '@/theme/tokens';
+import { type ControlSize, MAX_CONTROL_FONT_SCALE, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { splitIntoChunks } from '@/utils/collections';
 
 import { Column, Row } from './flex';
@@ -19,8 +20,6 @@ export interface OptionGroupProps<Value> {
   size?: ControlSize;
 }
 
-const LARGE_FONT_SCALE = 1.3;
-
 /** A single choice among equally sized buttons. */
 export function OptionGrid<Value>({
   label,
@@ -32,8 +31,8 @@ export function OptionGrid<Value>({
   columnCount,
 }: OptionGroupProps<Value> & { columnCount: number }): ReactElement {
   const optionStyles = useOptionStyles();
-  const { fontScale } = useWindowDimensions();
-  const rows = splitIntoChunks(values, fontScale > LARGE_FONT_SCALE ? Math.min(columnCount, 2) : columnCount);
+  const isLargeText = useIsLargeText();
+  const rows = splitIntoChunks(values, isLargeText ? Math.min(columnCount, 2) : columnCount);
 
   return (
     <Column role="radiogroup" accessibilityLabel={label} gap="sm">
@@ -49,7 +48,12 @@ export function OptionGrid<Value>({
               onPress={() => onSelect(value)}
               style={[styles.cell, optionStyles.option, value === selectedValue && optionStyles.selected]}
             >
-              <Text size={columnCount > 2 ? 'sm' : 'md'} weight="semibold" align="center">
+              <Text
+                size={columnCount > 2 ? 'sm' : 'md'}
+                weight="semibold"
+                align="center"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {getLabel(value)}
               </Text>
             </Touchable>

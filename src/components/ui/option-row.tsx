@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ControlSize, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { joinDetails } from '@/utils/format-text';
 
 import { Column } from './flex';
@@ -26,6 +27,8 @@ interface OptionRowProps {
 
 export function OptionRow({ title, subtitle, value, isSelected, ...props }: OptionRowProps): ReactElement {
   const optionStyles = useOptionStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = value ? <Text weight="semibold">{value}</Text> : null;
 
   return (
     <Touchable
@@ -45,8 +48,9 @@ export function OptionRow({ title, subtitle, value, isSelected, ...props }: Opti
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </Column>
-      {value ? <Text weight="semibold">{value}</Text> : null}
+      {!isLargeText && valueText}
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 import type { Action } from './button';
 import { Card } from './card';
@@ -22,18 +23,26 @@ interface SectionCardProps {
 }
 
 export function SectionCard({ icon, title, action, trailing, children }: SectionCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card style={styles.card}>
       <Column>
-        <Row style={styles.titleRow}>
-          <Icon icon={icon} color="primaryText" />
+        <Row wrap={isLargeText} style={styles.titleRow}>
+          {!isLargeText && <Icon icon={icon} color="primaryText" />}
           <Text role="heading" weight="semibold" style={styles.title}>
             {title}
           </Text>
           {trailing}
           {action && (
             <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
-              <Text size="sm" weight="semibold" color="primaryText" align="right">
+              <Text
+                size="sm"
+                weight="semibold"
+                color="primaryText"
+                align="right"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {action.label}
               </Text>
             </Touchable>

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { Icon } from './icon';
@@ -45,13 +46,14 @@ function getStepState(stepNumber: number, currentStep: number): StepState {
 
 export function StepIndicator({ currentStep, stepCount }: StepIndicatorProps): ReactElement {
   const styles = useStyles();
-  const stepNumbers = Array.from({ length: stepCount }, (_, index) => index + 1);
+  const allStepNumbers = Array.from({ length: stepCount }, (_, index) => index + 1);
+  const stepNumbers = useIsLargeText() ? [currentStep] : allStepNumbers;
 
   return (
     <View accessible accessibilityLabel={`Step ${currentStep} of ${stepCount}`} style={styles.row}>
-      {stepNumbers.map((stepNumber) => (
+      {stepNumbers.map((stepNumber, index) => (
         <Fragment key={stepNumber}>
-          {stepNumber > 1 && <View style={styles.connector} />}
+          {index > 0 && <View style={styles.connector} />}
           <StepCircle stepNumber={stepNumber} state={getStepState(stepNumber, currentStep)} />
         </Fragment>
       ))}

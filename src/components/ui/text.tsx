@@ -16,7 +16,8 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const MAX_FONT_SCALE = 2;
+// Headings start large and grow less, as the system's own text styles do.
+const MAX_FONT_SCALES: Record<TextSize, number> = { xs: 2, sm: 2, md: 2, lg: 1.8, xl: 1.5, xxl: 1.3 };
 
 export function Text({
   size = 'md',
@@ -32,7 +33,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       // Unlike `View`, React Native's `Text` ignores `aria-live`.
       accessibilityLiveRegion={isLive && Platform.OS === 'android' ? 'polite' : undefined}
       {...props}

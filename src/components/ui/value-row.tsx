@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/theme/use-is-large-text';
+
 import { Row } from './flex';
 import { Text } from './text';
 
@@ -12,10 +14,11 @@ interface ValueRowProps {
 
 /** A label with its value at the end of the line, such as a price or an odometer reading. */
 export function ValueRow({ label, value, isEmphasized = false }: ValueRowProps): ReactElement {
+  const styles = useIsLargeText() ? wrappingStyles : columnStyles;
   const weight = isEmphasized ? 'semibold' : 'regular';
 
   return (
-    <Row accessible accessibilityLabel={`${label}, ${value}`} align="flex-start" gap="lg">
+    <Row accessible accessibilityLabel={`${label}, ${value}`} align="flex-start" gap="lg" style={styles.row}>
       <Text weight={weight} style={styles.label}>
         {label}
       </Text>
@@ -26,4 +29,10 @@ export function ValueRow({ label, value, isEmphasized = false }: ValueRowProps):
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, value: { maxWidth: '60%' } });
+const columnStyles = StyleSheet.create({ row: {}, label: { flex: 1 }, value: { maxWidth: '60%' } });
+
+const wrappingStyles = StyleSheet.create({
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});
