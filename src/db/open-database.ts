@@ -14,12 +14,15 @@ const LAST_REVISION: LocalValue<string> = {
   defaultValue: OLDEST_REVISION,
 };
 
+/** Holds the pages that search and reminders scan for 5,000 customers, which the default of 2 MB does not. */
+const PAGE_CACHE_KIB = 16_384;
+
 export async function openDatabase(
   platform: Pick<Platform, 'sql' | 'files' | 'crypto' | 'clock'>,
 ): Promise<Database> {
   const connection = await platform.sql.openConnection();
 
-  await connection.executeScript('PRAGMA busy_timeout = 5000');
+  await connection.executeScript(`PRAGMA busy_timeout = 5000; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   // Foreign keys stay off during migrations: SQLite cannot otherwise rebuild a referenced table.
   await applyMigrations(connection);
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');

@@ -110,6 +110,10 @@ CREATE TABLE `files` (
 	`sha256` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `file_totals` (
+	`byte_size` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoice_balances` (
 	`invoice_id` text PRIMARY KEY NOT NULL,
 	`job_id` text NOT NULL,

@@ -4,6 +4,7 @@ import m0001 from './0001_evidence_triggers.sql';
 import m0002 from './0002_jobs_in_progress_triggers.sql';
 import m0003 from './0003_record_change_triggers.sql';
 import m0004 from './0004_invoice_balance_triggers.sql';
+import m0005 from './0005_file_total_triggers.sql';
 
   export default {
     journal,
@@ -12,8 +13,9 @@ import m0004 from './0004_invoice_balance_triggers.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   
-// SQL checksum: ce865737cb1d8cac
+// SQL checksum: 58a53a6be16ed2da

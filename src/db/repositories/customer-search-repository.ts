@@ -20,12 +20,14 @@ export interface CustomerSearch {
   scope: 'active' | 'archived';
 }
 
+const SCANNING_TERM_COUNT = 2;
+
 function containsTerm(table: ArchivableTable, term: string): SQL {
   // Unlike LIKE, `instr` gives `%` and `_` no special meaning.
   return sql`instr(${table.searchText}, ${term})`;
 }
 
-/** The longest term, usually the most selective, scans the vehicles once; the others check only its matches. */
+/** The longest terms, usually the most selective, scan the vehicles once; the others check only their matches. */
 function buildTermConditions({ orm }: Database, query: string): (SQL | undefined)[] {
   const terms = getSearchTerms(query).sort((first, second) => second.length - first.length);
 
@@ -33,7 +35,7 @@ function buildTermConditions({ orm }: Database, query: string): (SQL | undefined
     const isMatchingVehicle = and(containsTerm(vehicles, term), isReachable(vehicles));
     const ownerIds = orm.select({ customerId: vehicles.customerId }).from(vehicles);
     const ownsMatchingVehicle =
-      index === 0
+      index < SCANNING_TERM_COUNT
         ? inArray(customers.id, ownerIds.where(isMatchingVehicle))
         : exists(ownerIds.where(and(eq(vehicles.customerId, customers.id), isMatchingVehicle)));
 
