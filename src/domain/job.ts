@@ -1,3 +1,5 @@
+import type { ReportState } from './report';
+
 /** In ascending precedence: a job has the last of these statuses for which it has an event. */
 export const JOB_STATUSES = ['scheduled', 'enRoute', 'inProgress', 'cancelled', 'completed'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
@@ -15,6 +17,11 @@ export function isJobOpen(status: JobStatus): boolean {
   return status !== 'completed' && status !== 'cancelled';
 }
 
+/** A job in progress can move too, as when rain interrupts it. */
 export function canRescheduleJob(status: JobStatus): boolean {
-  return isJobUpcoming(status);
+  return isJobOpen(status);
+}
+
+export function canReopenJob(status: JobStatus, reports: readonly { state: ReportState }[]): boolean {
+  return !isJobOpen(status) && reports.every((report) => report.state !== 'completed');
 }

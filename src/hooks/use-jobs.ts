@@ -6,8 +6,8 @@ import {
   listJobsOverlapping,
 } from '@/db/repositories/job-summary-repository';
 import { type Catalog, getCatalog } from '@/db/repositories/catalog-repository';
+import { isJobCheckedIn } from '@/db/repositories/report-draft-repository';
 import type { TimeRange } from '@/domain/job-time';
-import type { EditedLine } from '@/domain/service-selection';
 import type { JobDetails } from '@/schemas/job-details';
 import type { DepositDecision } from '@/services/invoices/settle-cancelled-job';
 import { cancelJob } from '@/services/jobs/cancel-job';
@@ -15,12 +15,19 @@ import { completeJob } from '@/services/jobs/complete-job';
 import { type DayAgenda, loadDayAgenda } from '@/services/jobs/day-agenda';
 import { deleteJob } from '@/services/jobs/delete-job';
 import { type JobOverview, loadJobOverview } from '@/services/jobs/job-overview';
+import { reopenJob } from '@/services/jobs/reopen-job';
 import { rescheduleJob, type RescheduleResult } from '@/services/jobs/reschedule-job';
 import { updateJobDetails } from '@/services/jobs/update-job-details';
-import { updateJobLines } from '@/services/jobs/update-job-lines';
+import { type JobOrder, updateJobOrder } from '@/services/jobs/update-job-order';
 
 import { type ServiceMutation, useServiceMutation } from './use-service-mutation';
 import { useServiceQuery } from './use-service-query';
+
+export interface JobWithCatalog {
+  job: JobSummary;
+  catalog: Catalog;
+  isCheckedIn: boolean;
+}
 
 export function useDayAgendaQuery(localDate: string): UseQueryResult<DayAgenda> {
   return useServiceQuery(['dayAgenda', localDate], ({ database }) => loadDayAgenda(database, localDate));
@@ -34,10 +41,11 @@ export function useJobSummaryQuery(jobId: string): UseQueryResult<JobSummary> {
   return useServiceQuery(['jobSummary', jobId], ({ database }) => getJobSummary(database, jobId));
 }
 
-export function useJobWithCatalogQuery(jobId: string): UseQueryResult<{ job: JobSummary; catalog: Catalog }> {
+export function useJobWithCatalogQuery(jobId: string): UseQueryResult<JobWithCatalog> {
   return useServiceQuery(['jobWithCatalog', jobId], async ({ database }) => ({
     job: await getJobSummary(database, jobId),
     catalog: await getCatalog(database),
+    isCheckedIn: await isJobCheckedIn(database, jobId),
   }));
 }
 
@@ -57,8 +65,8 @@ export function useUpdateJobDetails(jobId: string): ServiceMutation<JobDetails> 
   );
 }
 
-export function useUpdateJobLines(jobId: string): ServiceMutation<EditedLine[]> {
-  return useServiceMutation(({ database }, lines: EditedLine[]) => updateJobLines(database, jobId, lines));
+export function useUpdateJobOrder(jobId: string): ServiceMutation<JobOrder> {
+  return useServiceMutation(({ database }, order: JobOrder) => updateJobOrder(database, jobId, order));
 }
 
 export function useCompleteJob(jobId: string): ServiceMutation {
@@ -69,6 +77,10 @@ export function useCancelJob(jobId: string): ServiceMutation<DepositDecision> {
   return useServiceMutation(({ database }, decision: DepositDecision) =>
     cancelJob(database, jobId, decision),
   );
+}
+
+export function useReopenJob(jobId: string): ServiceMutation {
+  return useServiceMutation(({ database }) => reopenJob(database, jobId));
 }
 
 export function useDeleteJob(jobId: string): ServiceMutation {

@@ -200,12 +200,12 @@ describe('a drag', () => {
     expect(await getJobStart(context, job)).toBe(job.startAt);
   });
 
-  test('is refused for a job that has started', async () => {
-    const { context, job, segmentId } = await openWeekWithJob({ status: 'inProgress' });
+  test('is refused for a completed job', async () => {
+    const { context, job, segmentId } = await openWeekWithJob({ status: 'completed' });
 
     await dragSegment(segmentId, { days: 1 });
 
-    expect(screen.getByText('A job that has started can’t be moved.')).toBeOnTheScreen();
+    expect(screen.getByText('A completed job can’t be moved.')).toBeOnTheScreen();
     expect(await getJobStart(context, job)).toBe(job.startAt);
   });
 });

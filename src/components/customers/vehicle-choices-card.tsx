@@ -5,6 +5,7 @@ import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import type { CustomerSummary } from '@/db/repositories/customer-search-repository';
 import type { CustomerVehicle } from '@/db/repositories/vehicle-repository';
+import { isOwnerArchived } from '@/domain/job-owner';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import { joinDetails } from '@/utils/format-text';
 
@@ -33,6 +34,11 @@ export function VehicleChoicesCard({
 
   return (
     <SectionCard icon={IconUser} title={customer.name} action={{ label: 'Add vehicle', onPress: addVehicle }}>
+      {isOwnerArchived(customer) && (
+        <Text size="sm" color="secondaryText">
+          Archived. Booking a job restores this customer.
+        </Text>
+      )}
       {customer.vehicles.map((vehicle) => (
         <VehicleRow key={vehicle.id} vehicle={vehicle} onPress={() => onSelect({ customer, vehicle })} />
       ))}

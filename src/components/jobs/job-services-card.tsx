@@ -1,3 +1,4 @@
+import IconCar from '@tabler/icons-react-native/IconCar';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconReceipt from '@tabler/icons-react-native/IconReceipt';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { SectionCard } from '@/components/ui/section-card';
 import { Text } from '@/components/ui/text';
 import { ValueRow } from '@/components/ui/value-row';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
+import { isJobOpen } from '@/domain/job';
 import { formatMoney } from '@/domain/money';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 
@@ -33,6 +35,14 @@ export function JobServicesCard({ job }: { job: JobSummary }): ReactElement {
           icon={IconPencil}
           variant="outline"
           onPress={() => navigation.navigate('JobLines', { jobId: job.id })}
+        />
+      )}
+      {isJobOpen(job.status) && (
+        <Button
+          label="Book another vehicle here"
+          icon={IconCar}
+          variant="outline"
+          onPress={() => navigation.navigate('NewJob', { precedingJobId: job.id })}
         />
       )}
     </SectionCard>

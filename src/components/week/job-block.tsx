@@ -75,9 +75,7 @@ export function JobBlock({
 
   function explainRefusal(): void {
     haptics.playFeedback('error');
-    showErrorToast(
-      canReschedule ? 'Drag this job by its first day.' : 'A job that has started can’t be moved.',
-    );
+    showErrorToast(canReschedule ? 'Drag this job by its first day.' : 'A completed job can’t be moved.');
   }
 
   const dragGesture = createDragGesture(gridValues, {

@@ -17,10 +17,16 @@ export interface CustomerSummary extends Customer {
 
 export interface CustomerSearch {
   query: string;
-  scope: 'active' | 'archived';
+  scope: 'active' | 'archived' | 'all';
 }
 
 const SCANNING_TERM_COUNT = 2;
+
+const SCOPE_CONDITIONS: Record<CustomerSearch['scope'], SQL | undefined> = {
+  active: isActive(customers),
+  archived: isArchived(customers),
+  all: isReachable(customers),
+};
 
 function containsTerm(table: ArchivableTable, term: string): SQL {
   // Unlike LIKE, `instr` gives `%` and `_` no special meaning.
@@ -49,13 +55,12 @@ export async function searchCustomers(
   { query, scope }: CustomerSearch,
   page: Page,
 ): Promise<CustomerSummary[]> {
-  const scopeCondition = scope === 'active' ? isActive(customers) : isArchived(customers);
   const termConditions = buildTermConditions(database, query);
 
   const customerRows = await database.orm
     .select()
     .from(customers)
-    .where(and(...termConditions, scopeCondition))
+    .where(and(...termConditions, SCOPE_CONDITIONS[scope]))
     .orderBy(customers.searchText, customers.id)
     .limit(page.limit)
     .offset(page.offset);

@@ -43,7 +43,7 @@ export function insertJob(database: Database, { lines, ...fields }: JobInput): P
 export function updateJob(
   database: Database,
   jobId: string,
-  changes: Partial<Pick<Job, 'startAt' | 'endAt' | 'address' | 'notes'>>,
+  changes: Partial<Pick<Job, 'customerId' | 'vehicleId' | 'startAt' | 'endAt' | 'address' | 'notes'>>,
 ): Promise<void> {
   return updateRecord(database, jobs, jobId, changes);
 }
@@ -95,6 +95,6 @@ export function recordJobStatus(
   });
 }
 
-export function clearEnRouteStatus(database: Database, jobId: string): Promise<void> {
-  return deleteRecord(database, jobEvents, deriveId(jobId, 'enRoute'));
+export function clearJobStatus(database: Database, jobId: string, status: JobStatus): Promise<void> {
+  return deleteRecord(database, jobEvents, deriveId(jobId, status));
 }

@@ -16,7 +16,11 @@ function moveToFront(customers: CustomerSummary[], firstCustomer: CustomerSummar
 export function VehiclePickerScreen({ navigation, route }: RootScreenProps<'VehiclePicker'>): ReactElement {
   const { requestId, firstCustomerId } = route.params;
   const [searchText, setSearchText] = useState('');
-  const searchQuery = useCustomerSearchQuery({ query: searchText, scope: 'active' });
+  // A search includes archived customers, so that one who returns is not entered a second time.
+  const searchQuery = useCustomerSearchQuery({
+    query: searchText,
+    scope: searchText.trim() === '' ? 'active' : 'all',
+  });
   const { data: firstCustomer } = useCustomerSummaryQuery(searchText === '' ? firstCustomerId : undefined);
   const finishVehiclePick = useFinishVehiclePick();
 

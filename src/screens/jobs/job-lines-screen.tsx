@@ -1,31 +1,41 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { VehiclePickerCard } from '@/components/customers/vehicle-picker-card';
 import { EditorLayout } from '@/components/layouts/editor-layout';
 import { QueryScreen } from '@/components/layouts/query-content';
 import { ServicePicker } from '@/components/services/service-picker';
 import { TotalRow } from '@/components/services/total-row';
 import { Notice } from '@/components/ui/notice';
-import type { Catalog } from '@/db/repositories/catalog-repository';
-import type { JobSummary } from '@/db/repositories/job-summary-repository';
+import { getDurationMinutes } from '@/domain/job-time';
 import { formatMoney } from '@/domain/money';
 import { calculateTotals } from '@/domain/pricing';
-import { useJobWithCatalogQuery, useUpdateJobLines } from '@/hooks/use-jobs';
+import { type JobWithCatalog, useJobWithCatalogQuery, useUpdateJobOrder } from '@/hooks/use-jobs';
 import { useServiceSelection } from '@/hooks/use-service-selection';
 import type { RootScreenProps } from '@/navigation/route-types';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 
 const TITLE = 'Edit services';
 
-function JobLinesForm({ job, catalog }: { job: JobSummary; catalog: Catalog }): ReactElement {
+function JobLinesForm({ job, catalog, isCheckedIn }: JobWithCatalog): ReactElement {
   const navigation = useRootNavigation();
-  const updateLines = useUpdateJobLines(job.id);
-  const form = useServiceSelection({ catalog, size: job.vehicle.size, initialLines: job.lines });
+  const updateOrder = useUpdateJobOrder(job.id);
+  const [vehicle, setVehicle] = useState(job.vehicle);
+  const form = useServiceSelection({
+    catalog,
+    size: vehicle.size,
+    initialLines: job.lines,
+    initialDurationMinutes: getDurationMinutes(job),
+  });
   const totals = calculateTotals(form.lines, job.taxRateMilliPercent);
 
-  async function saveLines(): Promise<void> {
+  async function saveOrder(): Promise<void> {
     if (!form.validateLines()) return;
 
-    const { isSuccess } = await updateLines.run(form.lines);
+    const { isSuccess } = await updateOrder.run({
+      vehicleId: vehicle.id,
+      lines: form.lines,
+      durationMinutes: form.durationMinutes,
+    });
     if (isSuccess) navigation.goBack();
   }
 
@@ -42,10 +52,13 @@ function JobLinesForm({ job, catalog }: { job: JobSummary; catalog: Catalog }): 
     <EditorLayout
       title={TITLE}
       subtitle={job.customer.name}
-      isDirty={form.isDirty}
+      isDirty={form.isDirty || vehicle.id !== job.vehicleId}
       summary={summary}
-      onSubmit={saveLines}
+      onSubmit={saveOrder}
     >
+      {!isCheckedIn && (
+        <VehiclePickerCard vehicleId={vehicle.id} onChange={(selection) => setVehicle(selection.vehicle)} />
+      )}
       <ServicePicker form={form} />
     </EditorLayout>
   );
@@ -54,7 +67,7 @@ function JobLinesForm({ job, catalog }: { job: JobSummary; catalog: Catalog }): 
 export function JobLinesScreen({ route }: RootScreenProps<'JobLines'>): ReactElement {
   return (
     <QueryScreen title={TITLE} query={useJobWithCatalogQuery(route.params.jobId)}>
-      {({ job, catalog }) => <JobLinesForm job={job} catalog={catalog} />}
+      {(jobWithCatalog) => <JobLinesForm {...jobWithCatalog} />}
     </QueryScreen>
   );
 }

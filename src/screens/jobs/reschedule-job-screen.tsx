@@ -6,6 +6,7 @@ import { OverlapNotice } from '@/components/jobs/overlap-notice';
 import { StartTimeFields } from '@/components/jobs/start-time-fields';
 import { EditorLayout } from '@/components/layouts/editor-layout';
 import { QueryScreen } from '@/components/layouts/query-content';
+import { Notice } from '@/components/ui/notice';
 import { SectionCard } from '@/components/ui/section-card';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import { createTimeRange, getDurationMinutes } from '@/domain/job-time';
@@ -40,6 +41,12 @@ function RescheduleForm({ job }: { job: JobSummary }): ReactElement {
         <StartTimeFields range={range} onChange={setStartAt} />
         <OverlapNotice range={range} jobId={job.id} />
       </SectionCard>
+      {job.status === 'inProgress' && (
+        <Notice
+          tone="warning"
+          message="The signed check-in won’t show damage that happens before you return. If the vehicle will be driven, use Book again for a new check-in."
+        />
+      )}
     </EditorLayout>
   );
 }

@@ -1,3 +1,4 @@
+import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import IconSun from '@tabler/icons-react-native/IconSun';
@@ -61,7 +62,10 @@ export function TodayScreen(): ReactElement {
       title="Today"
       subtitle={format(now, 'EEEE, MMMM d')}
       headerActions={
-        <IconButton icon={IconSettings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <>
+          <IconButton icon={IconFilePlus} label="New quote" onPress={() => navigation.navigate('Quote')} />
+          <IconButton icon={IconSettings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        </>
       }
     >
       <QueryContent query={agendaQuery}>{renderAgenda}</QueryContent>

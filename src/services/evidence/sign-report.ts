@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Database } from '@/db/database';
 import { getRecord, insertRecord } from '@/db/records';
 import { listSnapshots } from '@/db/repositories/evidence-repository';
-import { recordJobStatus } from '@/db/repositories/job-repository';
+import { getSettings, updateSettings } from '@/db/repositories/settings-repository';
 import { type ReportSnapshot, reportSnapshots } from '@/db/schema/evidence-tables';
 import { files } from '@/db/schema/file-tables';
 import { UserFacingError } from '@/domain/errors';
@@ -12,6 +12,7 @@ import { toLocalMonth } from '@/domain/local-date';
 import { ANGLES, type ReportPhase, type Signer } from '@/domain/report';
 import { SNAPSHOT_VERSION, type SnapshotContent } from '@/schemas/report-snapshot';
 import { storeFiles } from '@/services/files/file-store';
+import { recordSignedPhase } from '@/services/jobs/record-signed-phase';
 import type { ServiceContext } from '@/services/service-context';
 
 import { buildSnapshotFields } from './snapshot-validation';
@@ -69,6 +70,11 @@ async function buildContent(
   };
 }
 
+/** The next signature for an absent customer is prefilled with `ownerName`. */
+async function fillBlankOwnerName(database: Database, ownerName: string): Promise<void> {
+  if ((await getSettings(database)).ownerName === '') await updateSettings(database, { ownerName });
+}
+
 /**
  * Locks a phase: stores the signature, the snapshot and the job's new status, or none of them.
  * Signing a phase again returns its first snapshot. The allowance is checked before the signature is drawn, not here.
@@ -86,11 +92,9 @@ export async function signReport(context: ServiceContext, input: SignReportInput
       await assertPhaseUnsigned(transaction, input);
       const content = await buildContent(transaction, input, signatureId);
 
-      await recordJobStatus(
-        transaction,
-        content.jobId,
-        content.phase === 'checkIn' ? 'inProgress' : 'completed',
-      );
+      await recordSignedPhase(transaction, content.jobId, content.phase);
+      if (input.signer.role === 'detailer') await fillBlankOwnerName(transaction, input.signer.name);
+
       return insertRecord(
         transaction,
         reportSnapshots,

@@ -1,7 +1,8 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import type { Database } from '@/db/database';
-import { countQuoteBookings, insertJob } from '@/db/repositories/job-repository';
+import { restoreOwner } from '@/db/repositories/job-owner-repository';
+import { countQuoteBookings, insertJob, type JobInput } from '@/db/repositories/job-repository';
 import { getQuoteSummary, setQuoteStatus } from '@/db/repositories/quote-repository';
 import { getSettings } from '@/db/repositories/settings-repository';
 import { getVehicle } from '@/db/repositories/vehicle-repository';
@@ -24,6 +25,13 @@ export interface QuoteBooking extends JobDetails {
   startAt: number;
 }
 
+/** An archived customer who books again returns to the customer list and to reminders. */
+async function insertBooking(transaction: Database, job: JobInput): Promise<Job> {
+  await restoreOwner(transaction, { customerId: job.customerId });
+
+  return insertJob(transaction, job);
+}
+
 /** Books a job that has no quote, at the current tax rate. */
 export function bookJob(
   database: Database,
@@ -36,7 +44,7 @@ export function bookJob(
     const { taxRateMilliPercent } = await getSettings(transaction);
     const resolvedStartAt = startAt === 'now' ? startOfMinute(transaction.getNow()).getTime() : startAt;
 
-    return insertJob(transaction, {
+    return insertBooking(transaction, {
       ...fields,
       ...createTimeRange(resolvedStartAt, durationMinutes),
       quoteId: null,
@@ -71,7 +79,7 @@ export function bookQuote(
     const bookingCount = await countQuoteBookings(transaction, quote.id);
     await setQuoteStatus(transaction, quote.id, 'booked');
 
-    return insertJob(transaction, {
+    return insertBooking(transaction, {
       ...fields,
       ...createTimeRange(startAt, durationMinutes),
       // Derived, so that two devices that book one quote while offline create the same job.

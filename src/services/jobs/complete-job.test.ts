@@ -1,4 +1,5 @@
 import { countCheckedInJobs } from '@/db/repositories/allowance-repository';
+import { getOutstanding } from '@/db/repositories/invoice-balance-repository';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import { insertTestJob } from '@tests/support/builders';
 import { createTestDatabase } from '@tests/support/test-context';
@@ -29,4 +30,13 @@ test('refuses to complete a cancelled job', async () => {
   const job = await insertTestJob(database, { status: 'cancelled' });
 
   await expect(completeJob(database, job.id)).rejects.toThrow(JobStatusError);
+});
+
+test('counts the job as outstanding before its invoice is opened', async () => {
+  const database = await createTestDatabase();
+  const job = await insertTestJob(database);
+
+  await completeJob(database, job.id);
+
+  expect(await getOutstanding(database)).toEqual({ invoiceCount: 1, cents: 19_500 });
 });

@@ -43,7 +43,7 @@ test('counts as collected only the payments dated that day', async () => {
 test.each([
   [1, 'inProgress', 7, 8],
   [1, 'inProgress', 2, 9],
-  [1, 'inProgress', 9, 9],
+  [0, 'inProgress', 9, 9],
   [0, 'scheduled', 6, 9],
   [1, 'scheduled', 6, 23],
   [0, 'completed', 6, 23],

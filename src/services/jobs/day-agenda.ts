@@ -23,14 +23,16 @@ export interface DayAgenda {
   primaryJobId: string | null;
 }
 
-/** Loads the jobs of `localDate`, with open jobs that run into it and jobs of any day that are in progress. */
+/** Loads the jobs of `localDate`, with open jobs that run into it and jobs of earlier days that are in progress. */
 export async function loadDayAgenda(database: Database, localDate: string): Promise<DayAgenda> {
   const startAt = parseLocalDate(localDate);
   const endAt = startOfDay(addDays(startAt, 1)).getTime();
 
   const agendaJobs = await listAgendaJobs(database, { startAt, endAt });
   const jobs = agendaJobs.filter(
-    (job) => isJobOpen(job.status) || (job.status === 'completed' && job.startAt >= startAt),
+    (job) =>
+      (isJobOpen(job.status) && job.startAt < endAt) ||
+      (job.status === 'completed' && job.startAt >= startAt),
   );
   const reports = await listJobReports(
     database,

@@ -25,6 +25,8 @@ export interface NewJobOrigin {
   startAt?: number;
   /** Books that job's vehicle and services again. */
   sourceJobId?: string;
+  /** Books another of that job's customer's vehicles, in the same visit. */
+  precedingJobId?: string;
 }
 
 interface PrefilledOrder {
@@ -86,6 +88,23 @@ async function prefillRepeatOrder(
   };
 }
 
+/** The preceding job already charges the visit's travel fee. */
+async function prefillSameVisitOrder(database: Database, precedingJobId: string): Promise<PrefilledOrder> {
+  const job = await getJobSummary(database, precedingJobId);
+  const activeVehicles = await listCustomerVehicles(database, job.customerId);
+  const [firstVehicle, secondVehicle] = activeVehicles.filter(({ id }) => id !== job.vehicleId);
+
+  return {
+    customerId: job.customerId,
+    customerVehicle:
+      firstVehicle && !secondVehicle ? { customer: job.customer, vehicle: firstVehicle } : null,
+    lines: [],
+    durationMinutes: DEFAULT_DURATION_MINUTES,
+    address: job.address,
+    startAt: job.endAt,
+  };
+}
+
 async function findOriginVehicle(database: Database, origin: NewJobOrigin): Promise<CustomerVehicle | null> {
   if (origin.vehicleId) return getCustomerVehicle(database, origin.vehicleId);
   if (!origin.customerId) return null;
@@ -98,8 +117,8 @@ async function prefillNewOrder(
   database: Database,
   origin: NewJobOrigin,
   catalog: Catalog,
-  travelFeeCents: number,
 ): Promise<PrefilledOrder> {
+  const { defaultTravelFeeCents } = await getSettings(database);
   const customerVehicle = await findOriginVehicle(database, origin);
   const customer = origin.customerId
     ? await getCustomer(database, origin.customerId)
@@ -113,19 +132,24 @@ async function prefillNewOrder(
   return {
     customerId: origin.customerId,
     customerVehicle,
-    lines: createDefaultLines(travelFeeCents),
+    lines: createDefaultLines(defaultTravelFeeCents),
     durationMinutes: DEFAULT_DURATION_MINUTES,
     address: customer?.address ?? '',
     startAt: await suggestStartTime(database, longestMinutes),
   };
 }
 
+function prefillOrder(database: Database, origin: NewJobOrigin, catalog: Catalog): Promise<PrefilledOrder> {
+  if (origin.sourceJobId) return prefillRepeatOrder(database, origin.sourceJobId, catalog);
+  if (origin.precedingJobId) return prefillSameVisitOrder(database, origin.precedingJobId);
+
+  return prefillNewOrder(database, origin, catalog);
+}
+
 export async function loadNewJobDefaults(database: Database, origin: NewJobOrigin): Promise<NewJobDefaults> {
   const catalog = await getCatalog(database);
-  const { taxRateMilliPercent, defaultTravelFeeCents } = await getSettings(database);
-  const order = origin.sourceJobId
-    ? await prefillRepeatOrder(database, origin.sourceJobId, catalog)
-    : await prefillNewOrder(database, origin, catalog, defaultTravelFeeCents);
+  const { taxRateMilliPercent } = await getSettings(database);
+  const order = await prefillOrder(database, origin, catalog);
 
   return {
     ...order,

@@ -25,7 +25,7 @@ test.each([
   });
 });
 
-test.each(['inProgress', 'completed', 'cancelled'])('refuses to move a job that is %s', async (status) => {
+test.each(['completed', 'cancelled'])('refuses to move a job that is %s', async (status) => {
   const database = await createTestDatabase();
   const job = await insertTestJob(database, { status });
 

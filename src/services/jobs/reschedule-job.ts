@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Database } from '@/db/database';
-import { clearEnRouteStatus, updateJob } from '@/db/repositories/job-repository';
+import { clearJobStatus, updateJob } from '@/db/repositories/job-repository';
 import {
   getJobSummary,
   type JobSummary,
@@ -18,7 +18,7 @@ export interface RescheduleResult {
   overlappingJobs: JobSummary[];
 }
 
-/** Moves the job to `startAt` and keeps its duration. Throws `JobStatusError` once the job has started. */
+/** Moves the job to `startAt` and keeps its duration. Throws `JobStatusError` unless the job is open. */
 export function rescheduleJob(database: Database, jobId: string, startAt: number): Promise<RescheduleResult> {
   return database.runTransaction(async (transaction) => {
     const job = await getJobSummary(transaction, jobId);
@@ -26,7 +26,7 @@ export function rescheduleJob(database: Database, jobId: string, startAt: number
 
     const range = createTimeRange(startAt, getDurationMinutes(job));
     await updateJob(transaction, jobId, range);
-    if (!isSameDay(startAt, job.startAt)) await clearEnRouteStatus(transaction, jobId);
+    if (!isSameDay(startAt, job.startAt)) await clearJobStatus(transaction, jobId, 'enRoute');
 
     const jobsInRange = await listJobsOverlapping(transaction, range);
     return { previousStartAt: job.startAt, overlappingJobs: jobsInRange.filter(({ id }) => id !== jobId) };
