@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Card } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { Row } from '@/components/ui/flex';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { OptionGrid } from '@/components/ui/option-grid';
@@ -35,7 +35,7 @@ export function PaymentFormFields({
   return (
     <>
       <Card>
-        <Row align="flex-start">
+        <AdaptiveRow>
           {kind !== 'tip' && (
             <FormTextField fill control={control} name="cents" label="Amount" kind="money" size="large" />
           )}
@@ -50,7 +50,7 @@ export function PaymentFormFields({
               size="large"
             />
           )}
-        </Row>
+        </AdaptiveRow>
         <FieldFrame
           label="Method"
           hint="Card covers Stripe, Square and PayPal."

@@ -2,9 +2,10 @@ import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconQrcode from '@tabler/icons-react-native/IconQrcode';
 import { type ReactElement, useState } from 'react';
 
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/flex';
+import { Column } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -39,7 +40,7 @@ function PaymentLinkPreview({ invoice }: { invoice: InvoiceDetail }): ReactEleme
   return (
     <>
       <PaymentLinkTabs links={links} selectedKind={link.kind} onSelect={setSelectedKind} />
-      <Row gap="md">
+      <AdaptiveRow align="center">
         <Touchable
           accessibilityLabel={`Enlarge ${PAYMENT_LINK_LABELS[link.kind]} QR code`}
           onPress={() => navigation.navigate('PaymentCode', { invoiceId: invoice.id, kind: link.kind })}
@@ -55,7 +56,7 @@ function PaymentLinkPreview({ invoice }: { invoice: InvoiceDetail }): ReactEleme
             Tap the code to fill the screen
           </Text>
         </Column>
-      </Row>
+      </AdaptiveRow>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ControlSize, SPACING } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/use-is-large-text';
 
-import { Column } from './flex';
+import { Column, Row } from './flex';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -52,7 +52,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        {isLargeText && trailing ? <Row justify="flex-end">{trailing}</Row> : null}
       </Column>
       {!isLargeText && trailing}
       {onPress && !trailing && <Icon icon={IconChevronRight} color="secondaryText" />}
@@ -76,6 +76,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
-  stackedTrailing: { alignItems: 'flex-end', paddingTop: SPACING.xs },
   largeRow: { paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import type { ToastAction } from '@/stores/toast';
 import { FILL_COLORS } from '@/theme/colors';
-import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SHADOW, SPACING } from '@/theme/tokens';
 
 import { Column, Row } from './flex';
 import { Icon } from './icon';
@@ -43,7 +43,7 @@ function ToastMessage({
       <Row style={styles.message}>
         <Icon icon={isError ? IconAlertTriangle : IconCircleCheck} size={24} color="onFill" />
         <Column fill>
-          <Text role="alert" weight="medium" color="onFill">
+          <Text role="alert" weight="medium" color="onFill" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {text1}
           </Text>
         </Column>
@@ -58,7 +58,7 @@ function ToastMessage({
             onPress={() => runAction(action)}
             style={styles.action}
           >
-            <Text weight="bold" color="onFill">
+            <Text weight="bold" color="onFill" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {action.label}
             </Text>
           </Touchable>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/use-is-large-text';
 
-import { Row } from './flex';
 import { Text } from './text';
 
 interface ValueRowProps {
@@ -14,25 +14,29 @@ interface ValueRowProps {
 
 /** A label with its value at the end of the line, such as a price or an odometer reading. */
 export function ValueRow({ label, value, isEmphasized = false }: ValueRowProps): ReactElement {
-  const styles = useIsLargeText() ? wrappingStyles : columnStyles;
+  const isLargeText = useIsLargeText();
   const weight = isEmphasized ? 'semibold' : 'regular';
 
   return (
-    <Row accessible accessibilityLabel={`${label}, ${value}`} align="flex-start" gap="lg" style={styles.row}>
-      <Text weight={weight} style={styles.label}>
+    <View
+      accessible
+      accessibilityLabel={`${label}, ${value}`}
+      style={[styles.row, isLargeText && styles.wrappingRow]}
+    >
+      <Text weight={weight} style={isLargeText ? styles.wrappingText : styles.label}>
         {label}
       </Text>
-      <Text weight={weight} align="right" style={styles.value}>
+      <Text weight={weight} align="right" style={isLargeText ? styles.wrappingText : styles.value}>
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
-const columnStyles = StyleSheet.create({ row: {}, label: { flex: 1 }, value: { maxWidth: '60%' } });
-
-const wrappingStyles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: 0 },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', columnGap: SPACING.lg },
+  label: { flex: 1 },
+  value: { maxWidth: '60%' },
+  wrappingRow: { flexWrap: 'wrap' },
+  wrappingText: { flexGrow: 1, flexShrink: 1 },
 });

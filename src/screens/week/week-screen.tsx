@@ -22,6 +22,7 @@ import { useNow } from '@/hooks/use-now';
 import { useWeekJobsQuery } from '@/hooks/use-week-jobs';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import { SPACING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 import { createStylesHook } from '@/theme/use-theme';
 import { formatCount, joinDetails } from '@/utils/format-text';
 import { formatWeekRange } from '@/utils/format-week';
@@ -39,6 +40,7 @@ export function WeekScreen(): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const isLandscapePhone = useIsLandscapePhone();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedDayIndex, setSelectedDayIndex] = useState<number | null>(null);
@@ -88,7 +90,8 @@ export function WeekScreen(): ReactElement {
           onClose={() => setSelectedDayIndex(null)}
         />
       )}
-      {!isLandscapePhone && (
+      {/* Settings has the same switch, so it gives way when the grid needs the height. */}
+      {!isLandscapePhone && !isLargeText && (
         <View style={styles.footer}>
           <CalendarMirrorSwitch />
         </View>
