@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import type { ReportState } from './report';
 
 /** In ascending precedence: a job has the last of these statuses for which it has an event. */
@@ -15,6 +17,18 @@ export function isJobUpcoming(status: JobStatus): boolean {
 
 export function isJobOpen(status: JobStatus): boolean {
   return status !== 'completed' && status !== 'cancelled';
+}
+
+/** Returns true before check-in, and again on a later day, when interrupted work resumes. */
+export function isArrivalPending(
+  job: { status: JobStatus; events: readonly { status: JobStatus; occurredAt: number }[] },
+  now: number,
+): boolean {
+  const isCheckedInToday = job.events.some(
+    (event) => event.status === 'inProgress' && isSameDay(event.occurredAt, now),
+  );
+
+  return isJobOpen(job.status) && !isCheckedInToday;
 }
 
 /** A job in progress can move too, as when rain interrupts it. */

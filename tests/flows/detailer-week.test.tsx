@@ -6,7 +6,7 @@ import { insertTestJob, insertTestVehicle } from '@tests/support/builders';
 import { insertTestSignedReport } from '@tests/support/evidence-builders';
 import { drawSignature } from '@tests/support/hand-over-steps';
 import { insertTestInvoice, insertTestPayment } from '@tests/support/invoice-builders';
-import { fillField, pressControls, renderApp, restartApp } from '@tests/support/render-app';
+import { fillField, pickDateTime, pressControls, renderApp, restartApp } from '@tests/support/render-app';
 import { createTestContext } from '@tests/support/test-context';
 import { startWalkUp } from '@tests/support/walk-up';
 import { dragSegment } from '@tests/support/week-actions';
@@ -95,13 +95,25 @@ describe.each(['scheduled', 'enRoute', 'inProgress'])(
       expect(await screen.findByText('No jobs today')).toBeOnTheScreen();
     });
 
-    test('is on Today the next morning', async () => {
+    test('offers "On my way" on Today the next morning', async () => {
       await restartAppAt(context, '2027-01-08T09:00');
 
-      expect(await screen.findByRole('button', { name: '11:00 AM · Dana Reyes' })).toBeOnTheScreen();
+      expect(await screen.findByRole('button', { name: 'On my way' })).toBeOnTheScreen();
     });
   },
 );
+
+test('yesterday’s rained-out job is moved from Today, and its new time texted', async () => {
+  const context = await createTestContext();
+  await insertTestJob(context.database, { startAt: Date.parse('2027-01-06T11:00') });
+  await renderApp(context);
+
+  await pressControls('Dana Reyes', 'More actions', 'Reschedule');
+  await pickDateTime('Date', '2027-01-12');
+  await pressControls('Move job', 'Text appointment time');
+
+  expect(context.platform.messaging.texts[0].body).toContain('Tuesday, January 12 at 11:00 AM');
+});
 
 test('an upsell to a longer package lengthens the job', async () => {
   await renderApp();
@@ -134,6 +146,16 @@ test('a no-show’s kept deposit is revenue and leaves nothing unpaid', async ()
 
   expect(await screen.findByLabelText('Revenue, $35.00')).toBeOnTheScreen();
   expect(screen.getByText('No unpaid invoices')).toBeOnTheScreen();
+});
+
+test('a customer who was asked for a deposit can pay in full', async () => {
+  await renderApp();
+  await startWalkUp();
+  await pressControls('Payment', 'Request a deposit', '50%', 'Request deposit');
+
+  await pressControls('Record full payment', 'Venmo', 'Save payment');
+
+  expect(await screen.findByLabelText('Paid in full, $70.00')).toBeOnTheScreen();
 });
 
 test('a job can be completed and billed at the free limit', async () => {

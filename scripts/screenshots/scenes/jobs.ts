@@ -21,6 +21,11 @@ export const scenes: Scene[] = [
 
       await openJob(page, 'shah-today');
       await captureScreen('in-progress');
+      await pressControls(page, 'More actions', 'Reschedule');
+      await captureScreen('reschedule-in-progress');
+      await pressControls(page, 'Back');
+      await openJob(page, 'dana-next');
+      await captureScreen('later-day');
       await openJob(page, 'diaz-cancelled');
       await captureScreen('cancelled');
       await openJob(page, 'fleet-past');
@@ -64,6 +69,11 @@ export const scenes: Scene[] = [
       await pressControls(page, 'Sedan', 'Save', 'Wash & wax', 'Start job');
       await getControl(page, 'More actions').waitFor();
       await captureScreen('walk-up');
+
+      await pressControls(page, 'More actions', 'Reschedule', 'Date');
+      await fillField(page, 'Date picker', '2027-01-06');
+      await pressControls(page, 'Move job', 'Text customer', 'Back');
+      await captureScreen('never-started');
     },
   },
 ];

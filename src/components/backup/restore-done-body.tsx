@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScrollBody } from '@/components/layouts/scroll-body';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import type { MergeResult } from '@/services/archive/merge-archive';
 import type { ArchivePreview } from '@/services/backup/restore-session';
 
@@ -28,6 +29,9 @@ export function RestoreDoneBody({ preview, result, onDone }: RestoreDoneBodyProp
       />
       <ArchiveContentsCard contents={preview.contents} byteSize={preview.byteSize} />
       <DuplicateNumbersCard />
+      {preview.kind === 'backup' && (
+        <Notice message="New device? Sync, the calendar switch and your hand-over PIN aren’t in a backup, so set them again in Settings." />
+      )}
     </ScrollBody>
   );
 }

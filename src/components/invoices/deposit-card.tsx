@@ -29,9 +29,9 @@ export function DepositCard({ invoice }: { invoice: InvoiceSummary }): ReactElem
           <ValueRow label="Still due" value={formatMoney(depositDueCents)} />
         )}
         <Button
-          label="Record deposit"
+          label="Record full payment"
           variant="outline"
-          onPress={() => navigation.navigate('PaymentEditor', { invoiceId, kind: 'deposit' })}
+          onPress={() => navigation.navigate('PaymentEditor', { invoiceId, kind: 'payment' })}
         />
       </SectionCard>
     );

@@ -11,6 +11,8 @@ export function InvoiceFooter({ invoice }: { invoice: InvoiceSummary }): ReactEl
   const navigation = useRootNavigation();
   const sendInvoice = useSendInvoice();
   const isPaid = invoice.status === 'paid';
+  // The primary action records the amount that the QR codes ask for.
+  const kind = invoice.depositDueCents > 0 ? 'deposit' : 'payment';
 
   return (
     <Row align="stretch">
@@ -24,8 +26,8 @@ export function InvoiceFooter({ invoice }: { invoice: InvoiceSummary }): ReactEl
       {!isPaid && (
         <Button
           fill
-          label="Record payment"
-          onPress={() => navigation.navigate('PaymentEditor', { invoiceId: invoice.id, kind: 'payment' })}
+          label={kind === 'deposit' ? 'Record deposit' : 'Record payment'}
+          onPress={() => navigation.navigate('PaymentEditor', { invoiceId: invoice.id, kind })}
         />
       )}
     </Row>

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
-import { isJobOpen, isJobUpcoming } from '@/domain/job';
+import { isArrivalPending, isJobOpen } from '@/domain/job';
 import { getNextJobStep } from '@/domain/job-step';
 import { formatMoney } from '@/domain/money';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
@@ -53,7 +53,7 @@ export function AgendaJobCard({ job, now, isNext, hasPrimaryAction }: AgendaJobC
       {hasAddress && <AddressLink address={job.address} />}
       {!isFinished && (
         <Row align="stretch" wrap style={[styles.actions, hasAddress && styles.actionsBelowAddress]}>
-          {isJobUpcoming(job.status) && <OnMyWayButton jobId={job.id} style={styles.button} />}
+          {isArrivalPending(job, now) && <OnMyWayButton jobId={job.id} style={styles.button} />}
           {(isNext || step !== 'startCheckIn') && (
             <NextStepButton
               job={job}

@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +11,6 @@ import { StoredImage } from '@/components/ui/stored-image';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getThumbnailPath } from '@/domain/file-paths';
-import { isJobUpcoming } from '@/domain/job';
 import { useNow } from '@/hooks/use-now';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import type { JobWithReports } from '@/services/jobs/job-overview';
@@ -21,7 +19,7 @@ import { createStylesHook } from '@/theme/use-theme';
 import { formatJobTime } from '@/utils/format-job-time';
 import { formatVehicleName, joinDetails } from '@/utils/format-text';
 
-import { OnMyWayButton } from './on-my-way-button';
+import { JobTextButton } from './job-text-button';
 
 const COVER_SIZE = 64;
 
@@ -34,7 +32,6 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
   const coverPhotoId = job.reports.findLast((report) => report.coverPhotoId !== null)?.coverPhotoId;
   const vehicleText = joinDetails([formatVehicleName(vehicle), vehicle.color]);
   const timeText = formatJobTime(job, now);
-  const isUpcomingToday = isJobUpcoming(job.status) && isSameDay(job.startAt, now);
 
   return (
     <Card>
@@ -70,7 +67,7 @@ export function JobHeaderCard({ job }: { job: JobWithReports }): ReactElement {
         </Text>
       )}
       <ContactButtons phone={customer.phone} address={address} />
-      {isUpcomingToday && customer.phone !== '' && <OnMyWayButton jobId={job.id} />}
+      <JobTextButton job={job} now={now} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { isJobOpen } from '@/domain/job';
 import type { TimeRange } from '@/domain/job-time';
 import { useOverlappingJobsQuery } from '@/hooks/use-jobs';
 import { useNow } from '@/hooks/use-now';
@@ -15,7 +16,7 @@ interface OverlapNoticeProps {
 export function OverlapNotice({ range, jobId }: OverlapNoticeProps): ReactElement {
   const now = useNow();
   const { data: jobsInRange = [] } = useOverlappingJobsQuery(range);
-  const otherJobs = jobsInRange.filter((job) => job.id !== jobId);
+  const otherJobs = jobsInRange.filter((job) => job.id !== jobId && isJobOpen(job.status));
 
   return (
     <>

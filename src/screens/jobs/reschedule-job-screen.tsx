@@ -44,7 +44,7 @@ function RescheduleForm({ job }: { job: JobSummary }): ReactElement {
       {job.status === 'inProgress' && (
         <Notice
           tone="warning"
-          message="The signed check-in won’t show damage that happens before you return. If the vehicle will be driven, use Book again for a new check-in."
+          message="The signed check-in won’t show damage that happens before you return. If the vehicle will be driven, cancel this job and book it again."
         />
       )}
     </EditorLayout>

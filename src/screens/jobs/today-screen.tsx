@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackupReminderCard } from '@/components/backup/backup-reminder-card';
 import { AgendaJobCard } from '@/components/jobs/agenda-job-card';
 import { AgendaSummaryCard } from '@/components/jobs/agenda-summary-card';
+import { MissedJobsCard } from '@/components/jobs/missed-jobs-card';
 import { QueryContent } from '@/components/layouts/query-content';
 import { Screen } from '@/components/layouts/screen';
 import { ScrollBody } from '@/components/layouts/scroll-body';
@@ -47,6 +48,7 @@ export function TodayScreen(): ReactElement {
               hasPrimaryAction={job.id === agenda.primaryJobId}
             />
           ))}
+          <MissedJobsCard jobs={agenda.missedJobs} now={now} />
           <BackupReminderCard />
           <AllowanceCard />
           <SetupCard />

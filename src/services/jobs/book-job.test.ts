@@ -1,7 +1,7 @@
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import { getQuoteSummary } from '@/db/repositories/quote-repository';
 import { updateSettings } from '@/db/repositories/settings-repository';
-import { insertTestVehicle } from '@tests/support/builders';
+import { insertTestCustomer, insertTestVehicle } from '@tests/support/builders';
 import { prepareQuoteBooking } from '@tests/support/booking-builders';
 import { createTestContext, createTestDatabase } from '@tests/support/test-context';
 
@@ -21,6 +21,26 @@ describe('bookJob', () => {
     const job = await bookJob(database, { ...BOOKING, vehicleId: vehicle.id, lines: LINES });
 
     expect((await getJobSummary(database, job.id)).totals.totalCents).toBe(7508);
+  });
+
+  test.each([
+    ['fills a blank customer address', '', BOOKING.startAt, '7 Lake Road'],
+    ['keeps an existing customer address', '90 Mill Road', BOOKING.startAt, '90 Mill Road'],
+    ['leaves the customer address of a walk-up blank', '', 'now', ''],
+  ])('%s', async (_description, address, startAt, expectedAddress) => {
+    const database = await createTestDatabase();
+    const { id: customerId } = await insertTestCustomer(database, { address });
+    const { id: vehicleId } = await insertTestVehicle(database, { customerId });
+
+    const job = await bookJob(database, {
+      ...BOOKING,
+      startAt,
+      vehicleId,
+      lines: LINES,
+      address: '7 Lake Road',
+    });
+
+    expect((await getJobSummary(database, job.id)).customer.address).toBe(expectedAddress);
   });
 
   test('starts a walk-up in the current minute', async () => {

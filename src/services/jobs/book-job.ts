@@ -1,6 +1,7 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import type { Database } from '@/db/database';
+import { getCustomer, updateCustomer } from '@/db/repositories/customer-repository';
 import { restoreOwner } from '@/db/repositories/job-owner-repository';
 import { countQuoteBookings, insertJob, type JobInput } from '@/db/repositories/job-repository';
 import { getQuoteSummary, setQuoteStatus } from '@/db/repositories/quote-repository';
@@ -25,9 +26,21 @@ export interface QuoteBooking extends JobDetails {
   startAt: number;
 }
 
-/** An archived customer who books again returns to the customer list and to reminders. */
+async function fillBlankCustomerAddress(
+  transaction: Database,
+  { customerId, address }: JobInput,
+): Promise<void> {
+  const customer = await getCustomer(transaction, customerId);
+
+  if (customer.address === '') await updateCustomer(transaction, customerId, { ...customer, address });
+}
+
 async function insertBooking(transaction: Database, job: JobInput): Promise<Job> {
+  // An archived customer who books again returns to the customer list and to reminders.
   await restoreOwner(transaction, { customerId: job.customerId });
+
+  // A walk-up's address is where the detailer is working, not the customer's.
+  if (job.startAt > transaction.getNow()) await fillBlankCustomerAddress(transaction, job);
 
   return insertJob(transaction, job);
 }

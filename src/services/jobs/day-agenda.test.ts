@@ -72,6 +72,24 @@ test.each([
   expect((await loadDayAgenda(database, localDate)).jobs).toMatchObject([{ id: lateJob.id }]);
 });
 
+test.each([
+  [1, 'scheduled', 6, 9],
+  [1, 'enRoute', 1, 9],
+  [0, 'scheduled', 6, 23],
+  [0, 'scheduled', 7, 5],
+  [0, 'inProgress', 6, 9],
+  [0, 'completed', 6, 9],
+  [0, 'cancelled', 6, 9],
+])(
+  'counts %i missed job when one is %s and starts on January %i at %i:00',
+  async (expectedCount, status, day, hour) => {
+    const database = await createTestDatabase();
+    await insertJobAt(database, day, hour, { status });
+
+    expect((await loadDayAgenda(database, TODAY)).missedJobs).toHaveLength(expectedCount);
+  },
+);
+
 test('marks the first job that has not started as next', async () => {
   const database = await createTestDatabase();
   await insertJobAt(database, 7, 8, { status: 'inProgress' });

@@ -2,7 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Database } from '@/db/database';
-import { listAgendaJobs } from '@/db/repositories/job-summary-repository';
+import {
+  type JobSummary,
+  listAgendaJobs,
+  listJobsOverlapping,
+} from '@/db/repositories/job-summary-repository';
 import { listJobReports } from '@/db/repositories/report-summary-repository';
 import { getCollectedCents } from '@/db/repositories/revenue-repository';
 import { isJobOpen, isJobUpcoming } from '@/domain/job';
@@ -10,6 +14,8 @@ import { parseLocalDate } from '@/domain/local-date';
 import { groupByKey } from '@/utils/collections';
 
 import type { JobWithReports } from './job-overview';
+
+const MISSED_JOB_DAY_COUNT = 7;
 
 export interface DayAgenda {
   /** In time order. */
@@ -21,6 +27,17 @@ export interface DayAgenda {
   nextJobId: string | null;
   /** The job with the screen's primary action: the latest one in progress, otherwise the next one. */
   primaryJobId: string | null;
+  /** Jobs of the preceding days that were neither started nor cancelled. */
+  missedJobs: JobSummary[];
+}
+
+async function listMissedJobs(database: Database, dayStartAt: number): Promise<JobSummary[]> {
+  const recentJobs = await listJobsOverlapping(database, {
+    startAt: addDays(dayStartAt, -MISSED_JOB_DAY_COUNT).getTime(),
+    endAt: dayStartAt,
+  });
+
+  return recentJobs.filter((job) => isJobUpcoming(job.status) && job.endAt <= dayStartAt);
 }
 
 /** Loads the jobs of `localDate`, with open jobs that run into it and jobs of earlier days that are in progress. */
@@ -47,5 +64,6 @@ export async function loadDayAgenda(database: Database, localDate: string): Prom
     collectedCents: await getCollectedCents(database, localDate),
     nextJobId,
     primaryJobId: jobs.findLast((job) => job.status === 'inProgress')?.id ?? nextJobId,
+    missedJobs: await listMissedJobs(database, startAt),
   };
 }

@@ -38,6 +38,7 @@ test.each([
   ['starts at its end', 11, 'scheduled', 0],
   ['ends at its start', 7, 'scheduled', 0],
   ['is cancelled', 10, 'cancelled', 0],
+  ['was completed early', 10, 'completed', 0],
 ])('counts overlaps with a job that %s', async (_description, hour, status, expectedCount) => {
   const database = await createTestDatabase();
   const job = await insertTestJob(database);

@@ -7,14 +7,14 @@ import {
   type JobSummary,
   listJobsOverlapping,
 } from '@/db/repositories/job-summary-repository';
-import { canRescheduleJob } from '@/domain/job';
+import { canRescheduleJob, isJobOpen } from '@/domain/job';
 import { createTimeRange, getDurationMinutes } from '@/domain/job-time';
 
 import { JobStatusError } from './job-status-error';
 
 export interface RescheduleResult {
   previousStartAt: number;
-  /** The other jobs that share time with the moved job. They do not block the move. */
+  /** The other open jobs that share time with the moved job. They do not block the move. */
   overlappingJobs: JobSummary[];
 }
 
@@ -29,6 +29,8 @@ export function rescheduleJob(database: Database, jobId: string, startAt: number
     if (!isSameDay(startAt, job.startAt)) await clearJobStatus(transaction, jobId, 'enRoute');
 
     const jobsInRange = await listJobsOverlapping(transaction, range);
-    return { previousStartAt: job.startAt, overlappingJobs: jobsInRange.filter(({ id }) => id !== jobId) };
+    const overlappingJobs = jobsInRange.filter(({ id, status }) => id !== jobId && isJobOpen(status));
+
+    return { previousStartAt: job.startAt, overlappingJobs };
   });
 }
