@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-/** The points between one touch and its release. */
+/** The points between one touch and its release. `y` is 0 on the signature line, so they follow it on rotation. */
 export type Stroke = readonly Point[];
 
 export interface PadSize {
@@ -21,6 +21,8 @@ interface Bounds {
 export const SIGNATURE_COLOR = '#171717';
 export const SIGNATURE_BACKGROUND_COLOR = '#ffffff';
 export const SIGNATURE_STROKE_WIDTH = 3;
+/** The signature line's position, as a fraction of the pad's height. */
+export const BASELINE_FRACTION = 0.7;
 
 // A gloved finger drifts by several points during a tap, so a dot is rarely a single point.
 const MIN_STROKE_EXTENT = 24;
@@ -28,7 +30,7 @@ const MIN_STROKE_EXTENT = 24;
 const MAX_EXTENT_PER_STROKE_WIDTH = 90;
 
 function getBounds(points: readonly Point[]): Bounds {
-  const bounds = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 
   for (const { x, y } of points) {
     bounds.left = Math.min(bounds.left, x);
@@ -51,9 +53,11 @@ export function isSignatureValid(strokes: readonly Stroke[]): boolean {
 
 /** Returns the factor, at most 1, at which `strokes` fit a pad that was resized after they were drawn. */
 export function getFitScale(strokes: readonly Stroke[], { width, height }: PadSize): number {
-  const { right, bottom } = getBounds(strokes.flat());
+  const { top, right, bottom } = getBounds(strokes.flat());
+  const baselineY = height * BASELINE_FRACTION;
+  const overflowRatio = Math.max(1, right / width, -top / baselineY, bottom / (height - baselineY));
 
-  return Math.min(right > width ? width / right : 1, bottom > height ? height / bottom : 1);
+  return 1 / overflowRatio;
 }
 
 /** Returns SVG path data that curves through the midpoints of `stroke`. Also runs on the UI thread. */

@@ -49,8 +49,6 @@ export function useQuoteForm({ quote, vehicle: initialVehicle, catalog, settings
   const isDirty = contentJson !== savedContentJson;
 
   async function saveChanges(): Promise<string | null> {
-    if (quoteId && !isDirty) return quoteId;
-
     setIsSubmitted(true);
     if (!vehicle) {
       showErrorToast(MISSING_VEHICLE_MESSAGE);

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '@/components/ui/text';
 import {
+  BASELINE_FRACTION,
   buildStrokePath,
   getFitScale,
   type PadSize,
@@ -27,7 +28,7 @@ interface SignaturePadProps {
 }
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const UNMEASURED_SIZE: PadSize = { width: Infinity, height: Infinity };
+const UNMEASURED_SIZE: PadSize = { width: 360, height: 480 };
 
 /**
  * Draws the current stroke on the UI thread, so React renders once for each stroke, not for each point.
@@ -37,10 +38,11 @@ export function SignaturePad({ signerName, strokes, onStrokeEnd }: SignaturePadP
   const [{ width, height }, setPadSize] = useState(UNMEASURED_SIZE);
   const currentStroke = useSharedValue<Stroke>([]);
   const scale = getFitScale(strokes, { width, height });
+  const baselineY = height * BASELINE_FRACTION;
 
   const toStrokePoint = ({ x, y }: Point): Point => {
     'worklet';
-    return { x: Math.min(Math.max(x, 0), width) / scale, y: Math.min(Math.max(y, 0), height) / scale };
+    return { x: clamp(x, 0, width) / scale, y: (clamp(y, 0, height) - baselineY) / scale };
   };
 
   const gesture = Gesture.Pan()
@@ -63,21 +65,21 @@ export function SignaturePad({ signerName, strokes, onStrokeEnd }: SignaturePadP
         style={styles.pad}
         onLayout={(event) => setPadSize(event.nativeEvent.layout)}
       >
-        <View style={styles.signatureLine}>
+        <View style={[styles.signatureLine, { top: baselineY }]}>
           <Text size="sm" numberOfLines={1} style={styles.signerName}>
             {signerName}
           </Text>
         </View>
         <Svg width="100%" height="100%" style={styles.drawing}>
           <G
-            transform={`scale(${scale})`}
+            transform={`translate(0 ${baselineY}) scale(${scale})`}
             fill="none"
             stroke={SIGNATURE_COLOR}
             strokeWidth={SIGNATURE_STROKE_WIDTH / scale}
             strokeLinecap="round"
             strokeLinejoin="round"
           >
-            <Path testID="signature-strokes" d={strokes.map(buildStrokePath).join('')} />
+            <Path d={strokes.map(buildStrokePath).join('')} />
             <AnimatedPath animatedProps={animatedProps} />
           </G>
         </Svg>
@@ -90,7 +92,7 @@ export function SignaturePad({ signerName, strokes, onStrokeEnd }: SignaturePadP
 const styles = StyleSheet.create({
   pad: {
     flex: 1,
-    justifyContent: 'flex-end',
+    minHeight: 120,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: THEME_COLORS.light.controlBorder,
@@ -98,8 +100,9 @@ const styles = StyleSheet.create({
     backgroundColor: SIGNATURE_BACKGROUND_COLOR,
   },
   signatureLine: {
-    height: '28%',
-    marginHorizontal: SPACING.xl,
+    position: 'absolute',
+    right: SPACING.xl,
+    left: SPACING.xl,
     paddingTop: SPACING.xs,
     borderTopWidth: 1,
     borderTopColor: THEME_COLORS.light.controlBorder,

@@ -18,6 +18,8 @@ import { getEffectiveQuoteStatus, isQuoteApproved, type QuoteStatus } from '@/do
 import type { EditedLine } from '@/domain/service-selection';
 import { groupByKey } from '@/utils/collections';
 
+import { IS_JOB_VISIBLE } from './job-summary-repository';
+
 export interface QuoteSummary extends Quote {
   customer: Customer;
   vehicle: Vehicle;
@@ -51,7 +53,7 @@ async function listQuoteSummaries(
   const jobRows = await orm
     .select({ id: jobs.id, quoteId: jobs.quoteId })
     .from(jobs)
-    .where(and(inArray(jobs.quoteId, quoteIds), isNotDeleted(jobs)))
+    .where(and(inArray(jobs.quoteId, quoteIds), IS_JOB_VISIBLE))
     .orderBy(jobs.createdAt);
 
   const linesByQuoteId = groupByKey(lineRows, (line) => line.quoteId);

@@ -1,3 +1,4 @@
+import { HAND_BACK_STATEMENT_TEXT } from '@/constants/report-text';
 import type { Database } from '@/db/database';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import { getQuoteSummary } from '@/db/repositories/quote-repository';
@@ -18,7 +19,7 @@ export interface SigningTerms {
 
 const REPORT_STATEMENTS: Record<ReportPhase, string> = {
   checkIn: 'This report shows my vehicle before work began, and I agree to the waiver.',
-  handBack: 'This report shows my vehicle as it was handed back to me.',
+  handBack: HAND_BACK_STATEMENT_TEXT,
 };
 
 export async function getSigningTerms(database: Database, session: HandOverSession): Promise<SigningTerms> {

@@ -17,12 +17,25 @@ export interface QuoteInput {
   taxRateMilliPercent: number;
 }
 
-/** Saves the quote as a draft, since any copy that the customer has is then outdated. Returns its ID. */
+function serializeContent({ vehicleId, lines, durationMinutes, taxRateMilliPercent }: QuoteInput): string {
+  const lineValues = lines.map(({ kind, label, cents, catalogItemId }) => [
+    kind,
+    label,
+    cents,
+    catalogItemId,
+  ]);
+
+  return JSON.stringify([vehicleId, lineValues, durationMinutes, taxRateMilliPercent]);
+}
+
+/** Returns the quote's ID. A change makes it a draft, since any copy that the customer has is then outdated. */
 export function saveQuote(database: Database, input: QuoteInput): Promise<string> {
   const { quoteId, vehicleId, lines, durationMinutes, taxRateMilliPercent } = input;
 
   return database.runTransaction(async (transaction) => {
     const storedQuote = quoteId ? await getQuoteForChange(transaction, quoteId, isQuoteEditable) : null;
+    if (storedQuote && serializeContent(storedQuote) === serializeContent(input)) return storedQuote.id;
+
     const { customerId } = await getVehicle(transaction, vehicleId);
     const id = quoteId ?? transaction.createId();
 
