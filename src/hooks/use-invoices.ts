@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getOutstanding, type Outstanding } from '@/db/repositories/invoice-balance-repository';
-import { listInvoices } from '@/db/repositories/invoice-list-repository';
+import { type InvoiceListItem, listInvoices } from '@/db/repositories/invoice-list-repository';
 import { getInvoice, type InvoiceSummary } from '@/db/repositories/invoice-repository';
 import { updateCancellationCredit } from '@/services/invoices/credit-lines';
 import { createInvoicePdfMessage } from '@/services/invoices/invoice-pdf';
@@ -29,7 +29,7 @@ export function useInvoiceQuery(invoiceId: string): UseQueryResult<InvoiceDetail
   });
 }
 
-export function useInvoiceListQuery(query: string): PagedQuery<InvoiceSummary> {
+export function useInvoiceListQuery(query: string): PagedQuery<InvoiceListItem> {
   return usePagedQuery(['invoices', query], ({ database }, page) => listInvoices(database, query, page));
 }
 

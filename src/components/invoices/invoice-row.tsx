@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import type { InvoiceSummary } from '@/db/repositories/invoice-repository';
+import type { InvoiceListItem } from '@/db/repositories/invoice-list-repository';
 import { formatMoney } from '@/domain/money';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
 import { formatDate } from '@/utils/format-date';
@@ -13,7 +13,7 @@ import { joinDetails } from '@/utils/format-text';
 import { InvoiceStatusBadge } from './invoice-status-badge';
 
 /** Shows the balance of an unpaid invoice and the total of a paid one. */
-export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+export function InvoiceRow({ invoice }: { invoice: InvoiceListItem }): ReactElement {
   const navigation = useRootNavigation();
   const isPaid = invoice.status === 'paid';
   const amount = formatMoney(isPaid ? invoice.totalCents : invoice.balanceCents);

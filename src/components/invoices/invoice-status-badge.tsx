@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { INVOICE_STATUS_LABELS, JOB_STATUS_LABELS } from '@/constants/labels';
 import { INVOICE_STATUS_TONES } from '@/constants/status-tones';
-import type { InvoiceSummary } from '@/db/repositories/invoice-repository';
+import type { InvoiceListItem } from '@/db/repositories/invoice-list-repository';
 
-export function InvoiceStatusBadge({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+export function InvoiceStatusBadge({ invoice }: { invoice: InvoiceListItem }): ReactElement {
   const isVoid = invoice.totalCents === 0 && invoice.paidCents === 0;
 
   if (isVoid && invoice.job.status === 'cancelled')

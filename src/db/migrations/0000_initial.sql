@@ -28,6 +28,12 @@ CREATE TABLE `packages` (
 	`position` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `customer_search_texts` (
+	`customer_id` text PRIMARY KEY NOT NULL,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `customer_search_texts_order` ON `customer_search_texts` (`search_text`,`customer_id`);--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` text NOT NULL,
@@ -44,7 +50,7 @@ CREATE TABLE `customers` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `customers_search_text` ON `customers` (`search_text`,`id`,`archived_at`,`deleted_at`);--> statement-breakpoint
+CREATE INDEX `customers_search_text` ON `customers` (`search_text`,`id`);--> statement-breakpoint
 CREATE INDEX `customers_phone` ON `customers` (`phone`);--> statement-breakpoint
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -5,6 +5,7 @@ import m0002 from './0002_jobs_in_progress_triggers.sql';
 import m0003 from './0003_record_change_triggers.sql';
 import m0004 from './0004_invoice_balance_triggers.sql';
 import m0005 from './0005_file_total_triggers.sql';
+import m0006 from './0006_customer_search_triggers.sql';
 
   export default {
     journal,
@@ -14,8 +15,9 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   
-// SQL checksum: 58a53a6be16ed2da
+// SQL checksum: baa76a38358a15a5

@@ -3,6 +3,7 @@ import { createTestContext, createTestDatabase } from '@tests/support/test-conte
 
 import { updateCustomer } from './customer-repository';
 import { searchCustomers } from './customer-search-repository';
+import { deleteOwnerRecords } from './job-owner-repository';
 import { updateVehicle } from './vehicle-repository';
 
 async function searchNames(database, query: string, page = { offset: 0, limit: 30 }) {
@@ -82,6 +83,23 @@ test('finds a customer by an edited plate', async () => {
   await updateVehicle(database, vehicle.id, { ...vehicle, plate: 'SHINY' });
 
   expect(await searchNames(database, 'shiny')).toEqual(['Dana Reyes']);
+});
+
+test('finds a customer by words from two of their vehicles', async () => {
+  const database = await createTestDatabase();
+  const { customerId } = await insertTestVehicle(database, { make: 'Subaru' });
+  await insertTestVehicle(database, { customerId, make: 'Volvo' });
+
+  expect(await searchNames(database, 'subaru volvo')).toEqual(['Dana Reyes']);
+});
+
+test('does not find a customer by a deleted vehicle', async () => {
+  const database = await createTestDatabase();
+  const vehicle = await insertTestVehicle(database, { make: 'Subaru' });
+
+  await deleteOwnerRecords(database, { vehicleId: vehicle.id });
+
+  expect(await searchNames(database, 'subaru')).toEqual([]);
 });
 
 test('loads a page with its vehicles in two statements', async () => {

@@ -1,8 +1,14 @@
-import { and, eq, exists, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import type { Page } from '@/db/records';
-import { type Customer, customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
+import {
+  type Customer,
+  customers,
+  customerSearchTexts,
+  type Vehicle,
+  vehicles,
+} from '@/db/schema/customer-tables';
 import { getSearchTerms } from '@/domain/search-text';
 import { groupByKey } from '@/utils/collections';
 
@@ -20,33 +26,31 @@ export interface CustomerSearch {
   scope: 'active' | 'archived' | 'all';
 }
 
-const SCANNING_TERM_COUNT = 2;
-
-const SCOPE_CONDITIONS: Record<CustomerSearch['scope'], SQL | undefined> = {
-  active: isActive(customers),
-  archived: isArchived(customers),
-  all: isReachable(customers),
-};
-
-function containsTerm(table: ArchivableTable, term: string): SQL {
+function containsTerm(table: ArchivableTable | typeof customerSearchTexts, term: string): SQL {
   // Unlike LIKE, `instr` gives `%` and `_` no special meaning.
   return sql`instr(${table.searchText}, ${term})`;
 }
 
-/** The longest terms, usually the most selective, scan the vehicles once; the others check only their matches. */
-function buildTermConditions({ orm }: Database, query: string): (SQL | undefined)[] {
-  const terms = getSearchTerms(query).sort((first, second) => second.length - first.length);
+/** `customerSearchTexts` yields the candidates in one scan. It includes deleted vehicles, so each is checked. */
+function buildTermCondition({ orm }: Database, term: string): SQL | undefined {
+  const matchingVehicles = orm
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(and(eq(vehicles.customerId, customers.id), containsTerm(vehicles, term), isReachable(vehicles)));
 
-  return terms.map((term, index) => {
-    const isMatchingVehicle = and(containsTerm(vehicles, term), isReachable(vehicles));
-    const ownerIds = orm.select({ customerId: vehicles.customerId }).from(vehicles);
-    const ownsMatchingVehicle =
-      index < SCANNING_TERM_COUNT
-        ? inArray(customers.id, ownerIds.where(isMatchingVehicle))
-        : exists(ownerIds.where(and(eq(vehicles.customerId, customers.id), isMatchingVehicle)));
+  return and(
+    containsTerm(customerSearchTexts, term),
+    or(containsTerm(customers, term), exists(matchingVehicles)),
+  );
+}
 
-    return or(containsTerm(customers, term), ownsMatchingVehicle);
-  });
+function buildScopeCondition({ orm }: Database, scope: CustomerSearch['scope']): SQL | undefined {
+  if (scope === 'active') return isActive(customers);
+  if (scope === 'all') return isReachable(customers);
+
+  // Few customers are archived, so listing them first is faster than checking each candidate.
+  const archivedIds = orm.select({ id: customers.id }).from(customers).where(isArchived(customers));
+  return inArray(customerSearchTexts.customerId, archivedIds);
 }
 
 /** Returns, in name order, the customers whose own or vehicles' text contains every word of `query`. */
@@ -55,13 +59,15 @@ export async function searchCustomers(
   { query, scope }: CustomerSearch,
   page: Page,
 ): Promise<CustomerSummary[]> {
-  const termConditions = buildTermConditions(database, query);
+  const scopeCondition = buildScopeCondition(database, scope);
+  const termConditions = getSearchTerms(query).map((term) => buildTermCondition(database, term));
 
   const customerRows = await database.orm
-    .select()
-    .from(customers)
-    .where(and(...termConditions, SCOPE_CONDITIONS[scope]))
-    .orderBy(customers.searchText, customers.id)
+    .select(getTableColumns(customers))
+    .from(customerSearchTexts)
+    .innerJoin(customers, eq(customers.id, customerSearchTexts.customerId))
+    .where(and(...termConditions, scopeCondition))
+    .orderBy(customerSearchTexts.searchText, customerSearchTexts.customerId)
     .limit(page.limit)
     .offset(page.offset);
   const customerIds = customerRows.map((customer) => customer.id);

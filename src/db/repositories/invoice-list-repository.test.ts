@@ -3,6 +3,7 @@ import { insertTestInvoice, insertTestPayment } from '@tests/support/invoice-bui
 import { createTestContext } from '@tests/support/test-context';
 
 import { listInvoices } from './invoice-list-repository';
+import { getInvoice } from './invoice-repository';
 
 /** Issues invoices 1001, 1002 and 1003, a minute apart, and pays the last. */
 async function createInvoices() {
@@ -28,6 +29,16 @@ test('lists unpaid invoices first, newest first', async () => {
   const { database } = await createInvoices();
 
   expect(await listNumbers(database, '')).toEqual(['1002', '1001', '1003']);
+});
+
+test.each([5000, 19_500, 25_000])('agrees with the invoice after a payment of %i cents', async (cents) => {
+  const { database } = await createTestContext();
+  const { id } = await insertTestInvoice(database, { totalCents: 19_500 });
+  await insertTestPayment(database, id, cents);
+
+  const [listItem] = await listInvoices(database, '', { offset: 0, limit: 1 });
+
+  expect(await getInvoice(database, id)).toMatchObject(listItem);
 });
 
 test('continues the order on the next page', async () => {

@@ -1,14 +1,38 @@
 import { and, desc, eq, gte, inArray, like, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import type { Page } from '@/db/records';
+import { isNotDeleted, type Page } from '@/db/records';
 import { customers } from '@/db/schema/customer-tables';
-import { invoiceBalances, invoiceNumbers } from '@/db/schema/invoice-tables';
+import {
+  type InvoiceBalance,
+  invoiceBalances,
+  invoiceNumbers,
+  type Payment,
+  payments,
+} from '@/db/schema/invoice-tables';
+import { jobEvents } from '@/db/schema/job-tables';
+import { getInvoiceStatus } from '@/domain/invoice';
 import { type InvoiceNumber, parseInvoiceNumber } from '@/domain/invoice-number';
+import { getJobStatus, type JobStatus } from '@/domain/job';
+import { sumCents } from '@/domain/money';
 import { getSearchTerms } from '@/domain/search-text';
+import { groupByKey } from '@/utils/collections';
 
 import { refreshInvoiceBalances } from './invoice-balance-repository';
-import { type InvoiceSummary, listInvoiceSummaries } from './invoice-repository';
+import { getIssuedNumbers } from './invoice-number-repository';
+import type { InvoiceSummary } from './invoice-repository';
+
+type ListedField = 'id' | 'number' | 'issuedAt' | 'status' | 'totalCents' | 'paidCents' | 'balanceCents';
+
+/** The part of an `InvoiceSummary` that a row shows. A page of whole summaries is too slow for search. */
+export interface InvoiceListItem extends Pick<InvoiceSummary, ListedField> {
+  job: { status: JobStatus; customer: { name: string } };
+  payments: Pick<Payment, 'cents'>[];
+}
+
+interface BalanceRow extends Pick<InvoiceBalance, 'invoiceId' | 'jobId' | 'createdAt' | 'balanceCents'> {
+  customerName: string | null;
+}
 
 /** While a number is typed, it also matches those with one or two more digits: 104 matches 1040 to 1049. */
 const SEQUENCE_SCALES = [1, 10, 100];
@@ -44,21 +68,62 @@ function buildSearchCondition(database: Database, query: string): SQL | undefine
   return termConditions.length > 0 ? buildCustomerCondition(database, and(...termConditions)) : undefined;
 }
 
+async function loadListItems(database: Database, rows: BalanceRow[]): Promise<InvoiceListItem[]> {
+  const invoiceIds = rows.map((row) => row.invoiceId);
+  const jobIds = rows.map((row) => row.jobId);
+
+  const numbersByInvoiceId = await getIssuedNumbers(database, invoiceIds);
+  const paymentRows = await database.orm
+    .select({ invoiceId: payments.invoiceId, cents: payments.cents })
+    .from(payments)
+    .where(and(inArray(payments.invoiceId, invoiceIds), isNotDeleted(payments)));
+  const eventRows = await database.orm
+    .select({ jobId: jobEvents.jobId, status: jobEvents.status })
+    .from(jobEvents)
+    .where(and(inArray(jobEvents.jobId, jobIds), isNotDeleted(jobEvents)));
+
+  const paymentsByInvoiceId = groupByKey(paymentRows, (payment) => payment.invoiceId);
+  const eventsByJobId = groupByKey(eventRows, (event) => event.jobId);
+
+  return rows.map(({ invoiceId, jobId, createdAt, balanceCents, customerName }) => {
+    const firstNumber = numbersByInvoiceId.get(invoiceId)?.[0];
+    const invoicePayments = paymentsByInvoiceId.get(invoiceId) ?? [];
+    const paidCents = sumCents(invoicePayments);
+    const totalCents = balanceCents + paidCents;
+
+    return {
+      id: invoiceId,
+      number: firstNumber?.number ?? '',
+      issuedAt: firstNumber?.issuedAt ?? createdAt,
+      job: { status: getJobStatus(eventsByJobId.get(jobId) ?? []), customer: { name: customerName ?? '' } },
+      payments: invoicePayments,
+      status: getInvoiceStatus(totalCents, paidCents),
+      totalCents,
+      paidCents,
+      balanceCents,
+    };
+  });
+}
+
 /** Returns the invoices whose customer or any number matches `query`: unpaid ones first, then newest first. */
-export async function listInvoices(database: Database, query: string, page: Page): Promise<InvoiceSummary[]> {
+export async function listInvoices(
+  database: Database,
+  query: string,
+  page: Page,
+): Promise<InvoiceListItem[]> {
   await refreshInvoiceBalances(database);
 
+  const { invoiceId, jobId, createdAt, balanceCents, state } = invoiceBalances;
   const rows = await database.orm
-    .select({ invoiceId: invoiceBalances.invoiceId })
+    .select({ invoiceId, jobId, createdAt, balanceCents, customerName: customers.name })
     .from(invoiceBalances)
-    .where(and(inArray(invoiceBalances.state, ['unpaid', 'paid']), buildSearchCondition(database, query)))
+    // SQLite may reorder an inner join, and would then sort every match.
+    .leftJoin(customers, eq(customers.id, invoiceBalances.customerId))
+    .where(and(inArray(state, ['unpaid', 'paid']), buildSearchCondition(database, query)))
     // In descending order `unpaid` precedes `paid`, so one reverse index scan yields the whole order.
-    .orderBy(desc(invoiceBalances.state), desc(invoiceBalances.createdAt), desc(invoiceBalances.invoiceId))
+    .orderBy(desc(state), desc(createdAt), desc(invoiceId))
     .limit(page.limit)
     .offset(page.offset);
 
-  return listInvoiceSummaries(
-    database,
-    rows.map((row) => row.invoiceId),
-  );
+  return loadListItems(database, rows);
 }

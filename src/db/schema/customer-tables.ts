@@ -23,8 +23,8 @@ export const customers = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [
-    // Holds every column that a search filters on, so that only matching rows are read.
-    index('customers_search_text').on(table.searchText, table.id, table.archivedAt, table.deletedAt),
+    // The invoice search scans this index, which is smaller than the table.
+    index('customers_search_text').on(table.searchText, table.id),
     index('customers_phone').on(table.phone),
   ],
 );
@@ -48,6 +48,13 @@ export const vehicles = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [index('vehicles_customer').on(table.customerId)],
+);
+
+/** Device-local: each customer's `searchText`, then that of all their vehicles. Triggers maintain it. */
+export const customerSearchTexts = sqliteTable(
+  'customer_search_texts',
+  { customerId: text().primaryKey(), searchText: text().notNull() },
+  (table) => [index('customer_search_texts_order').on(table.searchText, table.customerId)],
 );
 
 export type Customer = typeof customers.$inferSelect;

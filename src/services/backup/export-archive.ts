@@ -1,7 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Database } from '@/db/database';
-import { createChangeCursor, getLastSequence, measureChanges } from '@/db/repositories/record-change-repository';
+import { measureAllRecords } from '@/db/repositories/data-size-repository';
+import {
+  createChangeCursor,
+  getLastSequence,
+  measureChanges,
+} from '@/db/repositories/record-change-repository';
 import type { OutgoingFile } from '@/platform/sharing';
 import { assertFreeSpace } from '@/services/archive/archive-storage';
 import type { ArchiveTask } from '@/services/archive/archive-task';
@@ -35,7 +40,10 @@ export async function estimateArchiveBytes(
   afterSequence = 0,
   excludedSource?: string,
 ): Promise<number> {
-  const { recordCount, fileBytes } = await measureChanges(database, afterSequence, excludedSource);
+  const isEverything = afterSequence === 0 && excludedSource === undefined;
+  const { recordCount, fileBytes } = isEverything
+    ? await measureAllRecords(database)
+    : await measureChanges(database, afterSequence, excludedSource);
 
   return fileBytes + recordCount * ESTIMATED_RECORD_BYTES;
 }
@@ -59,7 +67,14 @@ export async function exportArchive(
 
   const { cursor, ...archive } = await writeArchive(
     context,
-    { uri: file.uri, identity, key, expectedBytes, excludedSource, cursor: createChangeCursor(afterSequence) },
+    {
+      uri: file.uri,
+      identity,
+      key,
+      expectedBytes,
+      excludedSource,
+      cursor: createChangeCursor(afterSequence),
+    },
     task,
   );
 
