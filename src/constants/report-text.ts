@@ -21,3 +21,6 @@ export const WAIVER_NOT_ACCEPTED_TEXT =
   'The customer was not present at check-in and did not sign this waiver.';
 
 export const NO_MARKS_TEXT = 'No damage was marked at check-in.';
+
+export const MOVED_AFTER_CHECK_IN_TEXT =
+  'The signed check-in won’t show damage that happens before you return.';

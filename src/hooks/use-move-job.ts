@@ -1,3 +1,4 @@
+import { MOVED_AFTER_CHECK_IN_TEXT } from '@/constants/report-text';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import { rescheduleJob } from '@/services/jobs/reschedule-job';
 import { showToast } from '@/stores/toast';
@@ -26,10 +27,14 @@ export function useMoveJob(): (job: JobSummary, startAt: number) => Promise<void
     const { previousStartAt, overlappingJobs } = outcome.result;
     const overlapWarning =
       overlappingJobs.length > 0 ? ` It overlaps ${formatCount(overlappingJobs.length, 'other job')}.` : '';
+    const checkInWarning = job.status === 'inProgress' ? ` ${MOVED_AFTER_CHECK_IN_TEXT}` : '';
 
-    showToast(`Moved ${job.customer.name} to ${formatWeekdayTime(startAt)}.${overlapWarning}`, [
-      { label: 'Undo', onPress: () => void undoMove(job.id, previousStartAt) },
-      { label: 'Text customer', onPress: () => void sendText.run(job.id) },
-    ]);
+    showToast(
+      `Moved ${job.customer.name} to ${formatWeekdayTime(startAt)}.${overlapWarning}${checkInWarning}`,
+      [
+        { label: 'Undo', onPress: () => void undoMove(job.id, previousStartAt) },
+        { label: 'Text customer', onPress: () => void sendText.run(job.id) },
+      ],
+    );
   };
 }

@@ -200,6 +200,14 @@ describe('a drag', () => {
     expect(await getJobStart(context, job)).toBe(job.startAt);
   });
 
+  test('warns that a signed check-in omits later damage', async () => {
+    const { segmentId } = await openWeekWithJob({ status: 'inProgress' });
+
+    await dragSegment(segmentId, { days: 1 });
+
+    expect(screen.getByText(/won’t show damage that happens before you return/)).toBeOnTheScreen();
+  });
+
   test('is refused for a completed job', async () => {
     const { context, job, segmentId } = await openWeekWithJob({ status: 'completed' });
 

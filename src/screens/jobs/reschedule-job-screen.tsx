@@ -8,6 +8,7 @@ import { EditorLayout } from '@/components/layouts/editor-layout';
 import { QueryScreen } from '@/components/layouts/query-content';
 import { Notice } from '@/components/ui/notice';
 import { SectionCard } from '@/components/ui/section-card';
+import { MOVED_AFTER_CHECK_IN_TEXT } from '@/constants/report-text';
 import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import { createTimeRange, getDurationMinutes } from '@/domain/job-time';
 import { useJobSummaryQuery, useRescheduleJob } from '@/hooks/use-jobs';
@@ -40,13 +41,13 @@ function RescheduleForm({ job }: { job: JobSummary }): ReactElement {
       <SectionCard icon={IconCalendar} title="New time">
         <StartTimeFields range={range} onChange={setStartAt} />
         <OverlapNotice range={range} jobId={job.id} />
+        {job.status === 'inProgress' && (
+          <Notice
+            tone="warning"
+            message={`${MOVED_AFTER_CHECK_IN_TEXT} If the vehicle will be driven, cancel this job and book it again.`}
+          />
+        )}
       </SectionCard>
-      {job.status === 'inProgress' && (
-        <Notice
-          tone="warning"
-          message="The signed check-in won’t show damage that happens before you return. If the vehicle will be driven, cancel this job and book it again."
-        />
-      )}
     </EditorLayout>
   );
 }

@@ -2,9 +2,11 @@ import { DEFAULT_WAIVER_TEXT, NOT_LEGAL_ADVICE_TEXT } from '@/constants/legal-te
 import { updateRecord } from '@/db/records';
 import { updateSettings } from '@/db/repositories/settings-repository';
 import { customers } from '@/db/schema/customer-tables';
+import { getLogoPath } from '@/domain/file-paths';
 import { formatVerificationCode } from '@/domain/verification-code';
 import { addMark } from '@/services/capture/marks';
 import { saveChecklist } from '@/services/capture/save-checklist';
+import { encodeFakeImage } from '@dev/fakes/fake-images';
 import { insertTestCustomer, insertTestJob, insertTestVehicle } from '@tests/support/builders';
 import { getSignedFileUri, insertTestSignedReport, signTestReport } from '@tests/support/evidence-builders';
 import { insertTestDraft } from '@tests/support/report-builders';
@@ -208,4 +210,20 @@ describe('any report', () => {
       '(512) 555-0199',
     );
   });
+});
+
+test('embeds the logo, 16 photos and both signatures of a branded report as data URIs', async () => {
+  context = await createTestContext();
+  const { files } = context.platform;
+  const logoFileId = context.database.createId();
+  const logoBytes = encodeFakeImage({ width: 600, height: 200, content: 'logo' });
+  await files.writeBytes(files.getDocumentUri(getLogoPath(logoFileId)), logoBytes);
+  await updateSettings(context.database, { logoFileId });
+  await grantPaidTier(context);
+  const report = await insertTestSignedReport(context);
+
+  const html = await printHtml(report.id);
+
+  const imageSchemes = [...html.matchAll(/ src="(\w+):/g)].map(([, scheme]) => scheme);
+  expect(imageSchemes).toEqual(Array(19).fill('data'));
 });
