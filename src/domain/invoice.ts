@@ -1,6 +1,6 @@
 import { deriveId } from './derive-id';
 import type { JobStatus } from './job';
-import { calculateTotals, type Line } from './pricing';
+import { calculateTotals, type Line, type Totals } from './pricing';
 
 export const PAYMENT_METHODS = ['cash', 'cardElsewhere', 'venmo', 'zelle', 'cashApp', 'check'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -17,11 +17,6 @@ export function getInvoiceId(jobId: string): string {
 /** Returns the ID of the job line that offsets the refund `paymentId`. */
 export function getRefundCreditId(paymentId: string): string {
   return deriveId(paymentId, 'refund-credit');
-}
-
-/** Returns the ID of the job line that reduces a cancelled job's invoice to the amount kept. */
-export function getCancellationCreditId(jobId: string): string {
-  return deriveId(jobId, 'cancellation-credit');
 }
 
 /** Returns the positive amount of the credit line `lineId`, or 0 when `lines` has none. */
@@ -61,32 +56,32 @@ export function getDepositDueCents(
 }
 
 interface BilledJob {
-  id: string;
-  status: JobStatus;
-  lines: readonly (Line & { id: string })[];
+  lines: readonly Omit<Line, 'catalogItemId'>[];
   taxRateMilliPercent: number;
   paidCents: number;
-  balanceCents: number;
 }
 
-/** Returns the balance that `job` would have without its cancellation credit. */
-export function getUncancelledBalanceCents(job: BilledJob): number {
-  const creditId = getCancellationCreditId(job.id);
-  const otherLines = job.lines.filter((line) => line.id !== creditId);
-
-  return calculateTotals(otherLines, job.taxRateMilliPercent).totalCents - job.paidCents;
+/** Returns the balance of `job` at its full price, whether or not it is cancelled. */
+function getFullBalanceCents({ lines, taxRateMilliPercent, paidCents }: BilledJob): number {
+  return calculateTotals(lines, taxRateMilliPercent).totalCents - paidCents;
 }
 
-/** Returns the cancellation credit that `job` should have for its status and payments. */
-export function getExpectedCancellationCreditCents(job: BilledJob): number {
-  return job.status === 'cancelled' ? Math.max(0, getUncancelledBalanceCents(job)) : 0;
+/**
+ * A cancelled job gets a credit that reduces its total to the amount kept. The credit is derived, not stored,
+ * so that it stays right when sync brings another device's payment or completion.
+ */
+export function calculateJobTotals(job: BilledJob & { isCancelled: boolean }): Totals {
+  const lines = [...job.lines];
+  const creditCents = job.isCancelled ? getFullBalanceCents(job) : 0;
+  if (creditCents > 0) lines.push({ kind: 'credit', label: 'Job cancelled', cents: -creditCents });
+
+  return calculateTotals(lines, job.taxRateMilliPercent);
 }
 
 /** Returns the part of a payment of `cents` above what is owed. `replacedCents` is the amount being corrected. */
 export function getExcessCents(job: BilledJob, cents: number, replacedCents = 0): number {
   // A payment on a cancelled job, such as a no-show fee, shrinks the cancellation credit.
-  const balanceCents = job.status === 'cancelled' ? getUncancelledBalanceCents(job) : job.balanceCents;
-  const owedCents = Math.max(0, balanceCents + replacedCents);
+  const owedCents = Math.max(0, getFullBalanceCents(job) + replacedCents);
 
   return Math.max(0, cents - owedCents);
 }

@@ -3,7 +3,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getOutstanding, type Outstanding } from '@/db/repositories/invoice-balance-repository';
 import { type InvoiceListItem, listInvoices } from '@/db/repositories/invoice-list-repository';
 import { getInvoice, type InvoiceSummary } from '@/db/repositories/invoice-repository';
-import { updateCancellationCredit } from '@/services/invoices/credit-lines';
 import { createInvoicePdfMessage } from '@/services/invoices/invoice-pdf';
 import {
   buildInvoiceMessage,
@@ -41,10 +40,6 @@ export function useRequestDeposit(invoiceId: string): ServiceMutation<number> {
   return useServiceMutation(({ database }, depositCents: number) =>
     requestDeposit(database, invoiceId, depositCents),
   );
-}
-
-export function useUpdateCancellationCredit(): ServiceMutation<string> {
-  return useServiceMutation(({ database }, jobId: string) => updateCancellationCredit(database, jobId));
 }
 
 /** Opens a prefilled text that asks for the deposit or the balance. */

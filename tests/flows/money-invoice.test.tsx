@@ -220,14 +220,13 @@ test('adds a service from the invoice', async () => {
   expect(await screen.findByLabelText('Balance due, $135.00')).toBeOnTheScreen();
 });
 
-test('offers the full price for a cancelled job that another device completed', async () => {
+test('charges the full price for a cancelled job that another device completed', async () => {
   const { database } = await renderApp();
   const { id, jobId } = await insertTestInvoice(database);
   await cancelJob(database, jobId, 'keep');
   await recordJobStatus(database, jobId, 'completed');
-  await openRoute('Invoice', { invoiceId: id });
 
-  await pressControls('Charge the full price');
+  await openRoute('Invoice', { invoiceId: id });
 
   expect(await screen.findByLabelText('Balance due, $195.00')).toBeOnTheScreen();
 });

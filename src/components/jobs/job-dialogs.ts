@@ -1,5 +1,5 @@
 import { formatMoney } from '@/domain/money';
-import type { DepositDecision } from '@/services/invoices/settle-cancelled-job';
+import { type DepositDecision } from '@/services/jobs/cancel-job';
 import { chooseOption, confirmAction } from '@/stores/dialog-store';
 
 export function confirmCompletion(isCheckedIn: boolean): Promise<boolean> {

@@ -41,3 +41,13 @@ CREATE TRIGGER `report_snapshots_insert_invalidate_balance` AFTER INSERT ON `rep
 BEGIN
   UPDATE `invoice_balances` SET `state` = 'stale' WHERE `job_id` = NEW.`job_id` AND `state` <> 'stale';
 END;
+--> statement-breakpoint
+CREATE TRIGGER `job_events_insert_invalidate_balance` AFTER INSERT ON `job_events`
+BEGIN
+  UPDATE `invoice_balances` SET `state` = 'stale' WHERE `job_id` = NEW.`job_id` AND `state` <> 'stale';
+END;
+--> statement-breakpoint
+CREATE TRIGGER `job_events_update_invalidate_balance` AFTER UPDATE ON `job_events`
+BEGIN
+  UPDATE `invoice_balances` SET `state` = 'stale' WHERE `job_id` = NEW.`job_id` AND `state` <> 'stale';
+END;

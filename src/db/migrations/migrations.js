@@ -20,4 +20,4 @@ m0006
     }
   }
   
-// SQL checksum: baa76a38358a15a5
+// SQL checksum: 411e1354300a9d6d

@@ -4,10 +4,10 @@ import type { Database } from '@/db/database';
 import { isNotDeleted } from '@/db/records';
 import { type InvoiceBalance, invoiceBalances, payments } from '@/db/schema/invoice-tables';
 import { jobs } from '@/db/schema/job-tables';
-import { calculateTotals } from '@/domain/pricing';
+import { calculateJobTotals } from '@/domain/invoice';
 
 import { IS_JOB_VISIBLE } from './job-summary-repository';
-import { getLinesByJobId } from './job-totals-repository';
+import { getLinesByJobId, IS_JOB_CANCELLED } from './job-totals-repository';
 
 export interface Outstanding {
   invoiceCount: number;
@@ -38,6 +38,7 @@ async function computeStaleBalances(transaction: Database): Promise<ComputedBala
       jobId: jobs.id,
       customerId: jobs.customerId,
       taxRateMilliPercent: jobs.taxRateMilliPercent,
+      isCancelled: IS_JOB_CANCELLED,
       isVisible: sql`${IS_JOB_VISIBLE}`.mapWith(Boolean),
     })
     .from(invoiceBalances)
@@ -49,9 +50,10 @@ async function computeStaleBalances(transaction: Database): Promise<ComputedBala
   const linesByJobId = await getLinesByJobId(transaction, jobIds);
   const paidCentsByInvoiceId = await getPaidCentsByInvoiceId(transaction, invoiceIds);
 
-  return staleRows.map(({ invoiceId, jobId, customerId, taxRateMilliPercent, isVisible }) => {
-    const { totalCents } = calculateTotals(linesByJobId.get(jobId) ?? [], taxRateMilliPercent);
-    const balanceCents = totalCents - (paidCentsByInvoiceId.get(invoiceId) ?? 0);
+  return staleRows.map(({ invoiceId, jobId, customerId, isVisible, ...job }) => {
+    const paidCents = paidCentsByInvoiceId.get(invoiceId) ?? 0;
+    const { totalCents } = calculateJobTotals({ ...job, lines: linesByJobId.get(jobId) ?? [], paidCents });
+    const balanceCents = totalCents - paidCents;
     const state = balanceCents > 0 ? 'unpaid' : 'paid';
 
     return { invoiceId, customerId, balanceCents, state: isVisible ? state : 'deleted' };

@@ -14,11 +14,12 @@ import {
   jobsInProgress,
 } from '@/db/schema/job-tables';
 import { RecordNotFoundError } from '@/domain/errors';
+import { calculateJobTotals } from '@/domain/invoice';
 import { getJobStatus, type JobStatus } from '@/domain/job';
 import type { JobOwner } from '@/domain/job-owner';
 import { MAX_JOB_DURATION_MS, type TimeRange } from '@/domain/job-time';
 import { sumCents } from '@/domain/money';
-import { calculateTotals, type Totals } from '@/domain/pricing';
+import type { Totals } from '@/domain/pricing';
 import { groupByKey } from '@/utils/collections';
 
 import { belongsToOwner, HAS_SIGNATURE_OR_PAYMENT } from './job-owner-conditions';
@@ -83,15 +84,18 @@ export async function listJobSummaries(
   return rows.map(({ job, customer, vehicle, invoiceId }) => {
     const events = eventsByJobId.get(job.id) ?? [];
     const lines = linesByJobId.get(job.id) ?? [];
-    const totals = calculateTotals(lines, job.taxRateMilliPercent);
+    const status = getJobStatus(events);
     const paidCents = sumCents(paymentsByInvoiceId.get(invoiceId) ?? []);
+    // Without an invoice there is nothing to credit, and a cancelled job shows the price that was booked.
+    const isCancelled = status === 'cancelled' && invoiceId !== null;
+    const totals = calculateJobTotals({ ...job, lines, paidCents, isCancelled });
     const balanceCents = totals.totalCents - paidCents;
 
     return {
       ...job,
       customer,
       vehicle,
-      status: getJobStatus(events),
+      status,
       events,
       lines,
       totals,

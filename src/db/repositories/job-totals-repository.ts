@@ -1,12 +1,22 @@
-import { and, inArray, type SQLWrapper } from 'drizzle-orm';
+import { and, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { isNotDeleted } from '@/db/records';
-import { jobLines } from '@/db/schema/job-tables';
+import { jobEvents, jobLines, jobs } from '@/db/schema/job-tables';
+import type { JobStatus } from '@/domain/job';
 import type { Line } from '@/domain/pricing';
 import { groupByKey } from '@/utils/collections';
 
-/** Returns the input of `calculateTotals` by job ID, unordered. `jobIds` is a list or a subquery. */
+function hasJobEvent(status: JobStatus): SQL {
+  return sql`exists (select 1 from ${jobEvents} where ${jobEvents.jobId} = ${jobs.id}
+    and ${jobEvents.status} = ${status} and ${isNotDeleted(jobEvents)})`;
+}
+
+/** A completion outranks a cancellation; see `JOB_STATUSES`. */
+export const IS_JOB_CANCELLED: SQL<boolean> =
+  sql`(${hasJobEvent('cancelled')} and not ${hasJobEvent('completed')})`.mapWith(Boolean);
+
+/** Returns the input of `calculateJobTotals` by job ID, unordered. `jobIds` is a list or a subquery. */
 export async function getLinesByJobId(
   { orm }: Database,
   jobIds: string[] | SQLWrapper,

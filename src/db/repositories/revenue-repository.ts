@@ -5,15 +5,17 @@ import { isNotDeleted } from '@/db/records';
 import { customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
 import { invoices, payments } from '@/db/schema/invoice-tables';
 import { jobs } from '@/db/schema/job-tables';
+import { calculateJobTotals } from '@/domain/invoice';
 import type { TimeRange } from '@/domain/job-time';
 import { toLocalDate } from '@/domain/local-date';
-import { calculateTotals, type Totals } from '@/domain/pricing';
+import { sumCents } from '@/domain/money';
+import type { Totals } from '@/domain/pricing';
 import { allocateTaxCents, type TaxedPayment } from '@/domain/revenue';
 import { groupByKey } from '@/utils/collections';
 
 import { getIssuedNumbers } from './invoice-number-repository';
 import { PAYMENT_ORDER } from './invoice-repository';
-import { getLinesByJobId } from './job-totals-repository';
+import { getLinesByJobId, IS_JOB_CANCELLED } from './job-totals-repository';
 
 export interface InvoiceHeading {
   number: string;
@@ -40,10 +42,19 @@ function selectInvoiceIds({ orm }: Database, { startAt, endAt }: TimeRange): SQL
 }
 
 /** Returns the totals, by invoice ID, of those of `invoiceIds` that have a tax rate. */
-async function getTaxedTotals(database: Database, invoiceIds: SQLWrapper): Promise<Map<string, Totals>> {
+async function getTaxedTotals(
+  database: Database,
+  invoiceIds: SQLWrapper,
+  paymentsByInvoiceId: Map<string, { cents: number }[]>,
+): Promise<Map<string, Totals>> {
   const isTaxed = and(inArray(invoices.id, invoiceIds), gt(jobs.taxRateMilliPercent, 0));
   const taxedJobs = await database.orm
-    .select({ id: jobs.id, invoiceId: invoices.id, taxRateMilliPercent: jobs.taxRateMilliPercent })
+    .select({
+      id: jobs.id,
+      invoiceId: invoices.id,
+      taxRateMilliPercent: jobs.taxRateMilliPercent,
+      isCancelled: IS_JOB_CANCELLED,
+    })
     .from(invoices)
     .innerJoin(jobs, eq(jobs.id, invoices.jobId))
     .where(isTaxed);
@@ -59,7 +70,11 @@ async function getTaxedTotals(database: Database, invoiceIds: SQLWrapper): Promi
   return new Map(
     taxedJobs.map((job) => [
       job.invoiceId,
-      calculateTotals(linesByJobId.get(job.id) ?? [], job.taxRateMilliPercent),
+      calculateJobTotals({
+        ...job,
+        lines: linesByJobId.get(job.id) ?? [],
+        paidCents: sumCents(paymentsByInvoiceId.get(job.invoiceId) ?? []),
+      }),
     ]),
   );
 }
@@ -77,7 +92,7 @@ export async function listTaxedPayments(database: Database, range: TimeRange): P
 
   const rowsByInvoiceId = groupByKey(rows, (row) => row.invoiceId);
   const taxCentsByRow = new Map<object, number | undefined>();
-  for (const [taxedInvoiceId, totals] of await getTaxedTotals(database, invoiceIds)) {
+  for (const [taxedInvoiceId, totals] of await getTaxedTotals(database, invoiceIds, rowsByInvoiceId)) {
     const invoiceRows = rowsByInvoiceId.get(taxedInvoiceId) ?? [];
     const taxShares = allocateTaxCents(invoiceRows, totals);
     invoiceRows.forEach((row, index) => taxCentsByRow.set(row, taxShares[index]));

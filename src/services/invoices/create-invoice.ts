@@ -10,8 +10,6 @@ import { type Invoice, invoiceNumbers, invoices } from '@/db/schema/invoice-tabl
 import { getInvoiceId } from '@/domain/invoice';
 import { listInvoicePrefixes } from '@/domain/invoice-number';
 
-import { updateCancellationCredit } from './credit-lines';
-
 const INVOICE_PREFIX: LocalValue<string> = { key: 'invoicePrefix', schema: z.string(), defaultValue: '' };
 
 /** Returns a random prefix that no invoice has, or null when every prefix is used. */
@@ -60,7 +58,6 @@ export function createInvoice(database: Database, jobId: string): Promise<Invoic
       sequence: await getNextInvoiceNumber(transaction),
       issuedAt: createdAt,
     });
-    await updateCancellationCredit(transaction, jobId);
 
     return invoice;
   });

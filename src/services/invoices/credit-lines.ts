@@ -1,8 +1,7 @@
 import type { Database } from '@/db/database';
 import { deleteRecord, upsertRecord } from '@/db/records';
-import { getJobSummary, type JobSummary } from '@/db/repositories/job-summary-repository';
+import type { JobSummary } from '@/db/repositories/job-summary-repository';
 import { jobLines } from '@/db/schema/job-tables';
-import { getCancellationCreditId, getExpectedCancellationCreditCents } from '@/domain/invoice';
 
 interface Credit {
   id: string;
@@ -31,20 +30,5 @@ export async function saveCreditLine(
     cents: -creditCents,
     catalogItemId: null,
     position: existingLine?.position ?? job.lines.length,
-  });
-}
-
-export function saveCancellationCredit(database: Database, job: JobSummary): Promise<void> {
-  return saveCreditLine(database, job, {
-    id: getCancellationCreditId(job.id),
-    label: 'Job cancelled',
-    creditCents: getExpectedCancellationCreditCents(job),
-  });
-}
-
-/** Keeps a cancelled job's total equal to the amount paid, and removes the credit from any other job. */
-export function updateCancellationCredit(database: Database, jobId: string): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    await saveCancellationCredit(transaction, await getJobSummary(transaction, jobId));
   });
 }

@@ -1,9 +1,11 @@
 import type { Database } from '@/db/database';
 import { recordJobStatus } from '@/db/repositories/job-repository';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
-import { type DepositDecision, settleCancelledJob } from '@/services/invoices/settle-cancelled-job';
+import { refundInvoice } from '@/services/payments/refund-invoice';
 
 import { JobStatusError } from './job-status-error';
+
+export type DepositDecision = 'keep' | 'refund';
 
 /** Cancels the job and reduces its invoice to the amount kept. A repeated call changes nothing. */
 export function cancelJob(database: Database, jobId: string, decision: DepositDecision): Promise<void> {
@@ -12,7 +14,7 @@ export function cancelJob(database: Database, jobId: string, decision: DepositDe
     if (job.status === 'cancelled') return;
     if (job.status === 'completed') throw new JobStatusError(job, 'cancelled');
 
-    await settleCancelledJob(transaction, jobId, decision);
+    if (decision === 'refund' && job.invoiceId !== null) await refundInvoice(transaction, job.invoiceId);
     await recordJobStatus(transaction, jobId, 'cancelled');
   });
 }

@@ -22,7 +22,7 @@ export function reopenJob(database: Database, jobId: string): Promise<void> {
 
     for (const status of CLEARED_STATUSES) await clearJobStatus(transaction, jobId, status);
 
-    // The full price is due again, so a refunded deposit's credit is removed with the cancellation's.
+    // The full price is due again, so a refunded deposit's credit is removed.
     if (job.status === 'cancelled') {
       const creditLines = job.lines.filter((line) => line.kind === 'credit');
 

@@ -3,7 +3,6 @@ import { replaceJobLines } from '@/db/repositories/job-repository';
 import { getJobSummary } from '@/db/repositories/job-summary-repository';
 import type { Line } from '@/domain/pricing';
 import type { EditedLine } from '@/domain/service-selection';
-import { updateCancellationCredit } from '@/services/invoices/credit-lines';
 
 function isEditableLine(line: Line): boolean {
   return line.kind !== 'credit';
@@ -11,7 +10,7 @@ function isEditableLine(line: Line): boolean {
 
 /**
  * Saves the lines that the job and its invoice share. An edited line keeps its row ID.
- * Credit lines belong to refunds and cancellations, so `lines` can neither change nor remove them.
+ * Credit lines belong to refunds, so `lines` can neither change nor remove them.
  */
 export function updateJobLines(
   database: Database,
@@ -22,6 +21,5 @@ export function updateJobLines(
     const job = await getJobSummary(transaction, jobId);
 
     await replaceJobLines(transaction, jobId, job.lines.filter(isEditableLine), lines.filter(isEditableLine));
-    await updateCancellationCredit(transaction, jobId);
   });
 }

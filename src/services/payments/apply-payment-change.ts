@@ -4,7 +4,7 @@ import { UserFacingError } from '@/domain/errors';
 import { getRefundCreditId } from '@/domain/invoice';
 import { formatMoney } from '@/domain/money';
 import { calculateRefundCreditCents } from '@/domain/refund';
-import { saveCreditLine, updateCancellationCredit } from '@/services/invoices/credit-lines';
+import { saveCreditLine } from '@/services/invoices/credit-lines';
 
 interface PaymentChange {
   invoiceId: string;
@@ -42,7 +42,6 @@ export function applyPaymentChange<Result>(
       label: 'Refund credit',
       creditCents: calculateRefundCreditCents(job, Math.max(0, -cents), previousPayment),
     });
-    if (job.status === 'cancelled') await updateCancellationCredit(transaction, job.id);
 
     return result;
   });
