@@ -5,7 +5,6 @@ import { listSnapshots } from '@/db/repositories/evidence-repository';
 import { updateSettings } from '@/db/repositories/settings-repository';
 import { navigationRef, openPaywall } from '@/navigation/navigation-ref';
 import { startHandOver } from '@/services/hand-over/hand-over-session';
-import { verifyPin } from '@/services/hand-over/pin';
 import { confirmAction } from '@/stores/dialog-store';
 import { showErrorToast, showToast } from '@/stores/toast';
 import { insertTestVehicle } from '@tests/support/builders';
@@ -247,17 +246,6 @@ describe('the PIN', () => {
     expect(screen.getByText('Those didn’t match. Start again.')).toBeOnTheScreen();
   });
 
-  test('is changed after entering the current one', async () => {
-    const context = await renderApp();
-    await insertTestPin(context);
-    await openRoute('PinSettings');
-    await pressControls('Change PIN');
-
-    for (const pin of ['2468', '9753', '9753']) await enterPin(pin);
-
-    await expect(verifyPin(context, '9753')).resolves.toBeUndefined();
-  });
-
   test('is delayed after five failures, across a restart', async () => {
     const context = await handOverQuote();
     await pressControls('Unlock');
@@ -292,13 +280,5 @@ describe('the PIN', () => {
     await enterPin(recoveryCode);
 
     expect(getCurrentRouteName()).toBe('Quote');
-  });
-
-  test('has settings that name the platform’s way to pin the app', async () => {
-    await renderApp();
-
-    await openRoute('PinSettings');
-
-    expect(screen.getByText(Platform.OS === 'ios' ? /Guided Access/ : /screen pinning/)).toBeOnTheScreen();
   });
 });

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { EditorLayout } from '@/components/layouts/editor-layout';
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
 import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/flex';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { SectionCard } from '@/components/ui/section-card';
@@ -75,7 +75,7 @@ export function PackageForm({ servicePackage }: { servicePackage?: ServicePackag
       </Card>
       <SectionCard icon={IconCar} title="Price by vehicle size">
         {SIZE_ROWS.map((sizes) => (
-          <Row key={sizes[0]} gap="md" align="flex-start">
+          <AdaptiveRow key={sizes[0]}>
             {sizes.map((size) => (
               <FormTextField
                 key={size}
@@ -87,12 +87,12 @@ export function PackageForm({ servicePackage }: { servicePackage?: ServicePackag
                 fill
               />
             ))}
-          </Row>
+          </AdaptiveRow>
         ))}
         {servicePackage && <Notice message="Existing quotes, jobs and invoices keep their prices." />}
       </SectionCard>
       <SectionCard icon={IconClock} title="Time to book">
-        <Row gap="md" align="flex-start">
+        <AdaptiveRow>
           <FormTextField
             control={control}
             name="duration.hours"
@@ -102,7 +102,7 @@ export function PackageForm({ servicePackage }: { servicePackage?: ServicePackag
             fill
           />
           <FormTextField control={control} name="duration.minutes" label="Minutes" kind="integer" fill />
-        </Row>
+        </AdaptiveRow>
       </SectionCard>
     </EditorLayout>
   );

@@ -1,9 +1,10 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { Column, Row } from '@/components/ui/flex';
+import { AdaptiveRow } from '@/components/ui/adaptive-row';
+import { Column } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { LineKind } from '@/domain/pricing';
 import { type LineDraft, removeDraft, updateDraft } from '@/domain/service-selection';
 import type { ServiceForm } from '@/hooks/use-service-selection';
+import { useIsLargeText } from '@/theme/use-is-large-text';
 
 interface LineEditorProps {
   form: ServiceForm;
@@ -30,6 +32,7 @@ const LINE_KIND_LABELS: Record<LineKind, string> = {
 
 /** The label and amount fields of one line. */
 export function LineEditor({ form, draft, isLabelFixed = false }: LineEditorProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const errors = form.getLineErrors(draft.key);
   const kindLabel = LINE_KIND_LABELS[draft.kind];
   const isTravelFee = draft.kind === 'travel';
@@ -41,7 +44,7 @@ export function LineEditor({ form, draft, isLabelFixed = false }: LineEditorProp
 
   return (
     <Column gap="xs">
-      <Row>
+      <AdaptiveRow gap="sm" align="center">
         <Column fill>
           {isLabelFixed ? (
             <Text>{draft.label}</Text>
@@ -70,7 +73,7 @@ export function LineEditor({ form, draft, isLabelFixed = false }: LineEditorProp
             />
           )}
         </Column>
-        <View style={styles.amount}>
+        <Column fill={isLargeText} style={!isLargeText && styles.amount}>
           <Input
             accessibilityLabel={isTravelFee ? kindLabel : `${kindLabel} amount`}
             placeholder="0.00"
@@ -82,8 +85,8 @@ export function LineEditor({ form, draft, isLabelFixed = false }: LineEditorProp
             value={draft.amountText}
             onChangeText={(amountText) => applyChanges({ amountText })}
           />
-        </View>
-      </Row>
+        </Column>
+      </AdaptiveRow>
       {errors?.label ? <Notice tone="danger" message={errors.label} /> : null}
       {errors?.amount ? <Notice tone="danger" message={errors.amount} /> : null}
     </Column>
