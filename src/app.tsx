@@ -11,7 +11,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BackgroundTasks } from '@/components/app/background-tasks';
 import { ErrorBoundary } from '@/components/app/error-boundary';
 import { ErrorScreen } from '@/components/app/error-screen';
-import { AutoSync } from '@/components/backup/auto-sync';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { Column } from '@/components/ui/flex';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -64,7 +63,6 @@ function AppContent({ platform, children }: AppProps): ReactElement | null {
       <QueryClientProvider client={queryClient}>
         <ErrorBoundary>
           <BackgroundTasks />
-          <AutoSync />
           <Column fill aria-hidden={isDialogOpen} collapsable={false}>
             <RootNavigator />
           </Column>

@@ -19,7 +19,7 @@ type DemoPhoto = Pick<Photo, 'id' | 'phase' | 'angle'> & { assetId: number };
 
 const MINUTE_MS = 60_000;
 const PHOTO_INTERVAL_MS = 20_000;
-const PHOTO_SIZE = { width: 1024, height: 768 };
+const PHOTO_SIZE = { width: 840, height: 1120 };
 
 const MARKS = [
   { x: 0.17, y: 0.38, type: 'scratch', note: 'About 3 inches, below the handle', closeup: 'door' },

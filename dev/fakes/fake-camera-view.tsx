@@ -1,8 +1,6 @@
-import { useRoute } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useIsLandscape } from '@/hooks/use-is-landscape';
 import type { CameraViewProps } from '@/platform/camera';
 
 import type { FakeCamera } from './fake-camera';
@@ -12,6 +10,9 @@ export interface CameraImageSource {
   getAssetId(subjectLabel: string): number;
   readAssetBytes(assetId: number): Promise<Uint8Array>;
 }
+
+// Slightly above 1, so that the hand-back overlay is visible against the same picture.
+const PREVIEW_SCALE = 1.06;
 
 export function createFakeCameraView(
   camera: FakeCamera,
@@ -29,9 +30,6 @@ export function createFakeCameraView(
     const reportStartup = useEffectEvent(() =>
       camera.mountError ? onMountError(camera.mountError) : onReady(),
     );
-    const isLandscape = useIsLandscape();
-    // The demo photos are landscape, so the simulated user turns the phone to match the hand-back overlay.
-    const isHeldSideways = useRoute().name === 'HandBack' && !isLandscape;
 
     useImperativeHandle(ref, () => ({
       takePhoto: async () =>
@@ -61,7 +59,7 @@ export function createFakeCameraView(
           <Image
             source={imageSource.getAssetId(accessibilityLabel)}
             resizeMode="contain"
-            style={[styles.image, { transform: [{ scale: 1 + zoom }] }, isHeldSideways && styles.sideways]}
+            style={[styles.image, { transform: [{ scale: PREVIEW_SCALE + zoom }] }]}
           />
         )}
       </View>
@@ -71,6 +69,4 @@ export function createFakeCameraView(
 
 const styles = StyleSheet.create({
   image: { width: '100%', height: '100%' },
-  // Slightly more than 4/3, so that the overlay is visible against the same picture.
-  sideways: { transform: [{ rotate: '90deg' }, { scale: 1.42 }] },
 });

@@ -1,7 +1,0 @@
-import { useAutoSync } from '@/hooks/use-auto-sync';
-
-export function AutoSync(): null {
-  useAutoSync();
-
-  return null;
-}
