@@ -48,7 +48,7 @@ describe('after a write', () => {
     const tableNames = await saveSettingAboveTabs();
 
     expect(tableNames).toContain('settings');
-    expect(tableNames).not.toContain('customers');
+    expect(tableNames).not.toContain('customer_search_texts');
     expect(tableNames).not.toContain('jobs');
   });
 
@@ -57,7 +57,7 @@ describe('after a write', () => {
 
     await pressControls('Back');
 
-    expect(tableNames).toContain('customers');
+    expect(tableNames).toContain('customer_search_texts');
     expect(tableNames).not.toContain('jobs');
   });
 });
