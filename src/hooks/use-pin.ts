@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { SECOND_MS } from '@/domain/time-units';
 import { getPinDelayMs, hasPin } from '@/services/hand-over/pin';
 
 import { useServiceQuery } from './use-service-query';
-
-const SECOND_MS = 1000;
 
 export function useHasPinQuery(): UseQueryResult<boolean> {
   return useServiceQuery(['hasPin'], ({ database }) => hasPin(database));

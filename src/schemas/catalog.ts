@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
+import { MINUTES_PER_HOUR } from '@/domain/time-units';
 import { VEHICLE_SIZES } from '@/domain/vehicle';
 
 import { createOptionalIntegerField, createTextField, moneyField } from './fields';
-
-export const MINUTES_PER_HOUR = 60;
 
 const MAX_DESCRIPTION_LENGTH = 300;
 const MIN_DURATION_MINUTES = 15;

@@ -13,10 +13,11 @@ import { SectionCard } from '@/components/ui/section-card';
 import { VEHICLE_SIZE_LABELS } from '@/constants/labels';
 import type { ServicePackage } from '@/db/schema/catalog-tables';
 import { formatDecimalAmount } from '@/domain/money';
+import { MINUTES_PER_HOUR } from '@/domain/time-units';
 import { VEHICLE_SIZES } from '@/domain/vehicle';
 import { useDeletePackage, useSavePackage } from '@/hooks/use-catalog';
 import { useRootNavigation } from '@/navigation/use-root-navigation';
-import { MINUTES_PER_HOUR, packageFormSchema, type PackageFormValues } from '@/schemas/catalog';
+import { packageFormSchema, type PackageFormValues } from '@/schemas/catalog';
 import { splitIntoChunks } from '@/utils/collections';
 
 import { confirmCatalogDeletion } from './confirm-catalog-deletion';

@@ -2,6 +2,7 @@ import IconKey from '@tabler/icons-react-native/IconKey';
 import { type ReactElement, useState } from 'react';
 
 import { PIN_LENGTH, RECOVERY_CODE_LENGTH } from '@/domain/pin';
+import { SECONDS_PER_MINUTE } from '@/domain/time-units';
 import { usePinDelaySeconds } from '@/hooks/use-pin';
 import type { OwnerProof } from '@/services/hand-over/hand-over-session';
 import { startPinRecovery, verifyPin, verifyRecoveryCode } from '@/services/hand-over/pin';
@@ -14,8 +15,6 @@ interface PinPromptProps extends DigitEntryHeading {
   /** A rejection is shown above the keypad. */
   onVerified(proof: OwnerProof): unknown;
 }
-
-const SECONDS_PER_MINUTE = 60;
 
 function formatDelay(delaySeconds: number): string {
   if (delaySeconds < SECONDS_PER_MINUTE) return formatCount(delaySeconds, 'second');
