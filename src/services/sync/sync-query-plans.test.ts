@@ -3,7 +3,9 @@ import { insertTestSignedReport } from '@tests/support/evidence-builders';
 import { createDevicePair, syncDevices } from '@tests/support/sync-helpers';
 
 // `sync_files` has one row for each file of the directory, which every sync lists anyway.
-const HISTORY_SCAN = /^SCAN (?!sync_files|CONSTANT|\d+)|record_changes_table \(table_name=\?\)/;
+// `balance` is the JSON parameter that holds one batch of recomputed invoice balances.
+const HISTORY_SCAN =
+  /^SCAN (?!sync_files|balance VIRTUAL TABLE|CONSTANT|\d+)|record_changes_table \(table_name=\?\)/;
 
 test('sends, receives and finds uncopied work without scanning a table of records', async () => {
   const { phone, tablet } = await createDevicePair();
