@@ -7,11 +7,16 @@ import { showToast } from '@/stores/toast';
 import { useServiceMutation } from './use-service-mutation';
 import { type PagedQuery, usePagedQuery } from './use-service-query';
 
+/** Each page reads every customer's last visit, and a write reloads every page, so pages are large and few. */
+const REMINDER_PAGE_SIZE = 75;
+
 export function useRemindersQuery(now: number): PagedQuery<Reminder> {
   // The day is part of the key, so that the sections change at midnight.
-  return usePagedQuery(['reminders', toLocalDate(now)], async ({ database }, page) => {
-    return (await getReminderPage(database, page)).reminders;
-  });
+  return usePagedQuery(
+    ['reminders', toLocalDate(now)],
+    async ({ database }, page) => (await getReminderPage(database, page)).reminders,
+    REMINDER_PAGE_SIZE,
+  );
 }
 
 /** Returns a function that opens a reminder text from the list or from the "Text all" queue. */

@@ -13,7 +13,7 @@ import type { ServiceContext } from '@/services/service-context';
 import { useIsScreenFocused } from './use-is-screen-focused';
 import { useServices } from './use-services';
 
-const PAGE_SIZE = 30;
+const DEFAULT_PAGE_SIZE = 30;
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
@@ -46,15 +46,16 @@ function flattenPages<Item>({ pages }: { pages: Item[][] }): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   loadPage: (context: ServiceContext, page: Page) => Promise<Item[]>,
+  pageSize: number = DEFAULT_PAGE_SIZE,
 ): PagedQuery<Item> {
   const services = useServices();
 
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(services, { offset: pageParam, limit: PAGE_SIZE }),
+    queryFn: ({ pageParam }) => loadPage(services, { offset: pageParam, limit: pageSize }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, offset) =>
-      lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+      lastPage.length < pageSize ? undefined : offset + pageSize,
     select: flattenPages<Item>,
     enabled: useIsScreenFocused(),
     placeholderData: keepPreviousData,
