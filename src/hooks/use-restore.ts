@@ -38,14 +38,22 @@ export function useRestore(): Restore {
 
         setStage({ name: 'choose' });
         const preview = await session.loadFile(file, task);
-        setStage(preview ? { name: 'preview', fileName: file.name, preview } : { name: 'unlock', fileName: file.name });
+        setStage(
+          preview
+            ? { name: 'preview', fileName: file.name, preview }
+            : { name: 'unlock', fileName: file.name },
+        );
       }),
 
     unlockFile: (password) =>
       runTask('derivingKey', async (_context, task) => {
         if (stage.name !== 'unlock') return;
 
-        setStage({ name: 'preview', fileName: stage.fileName, preview: await session.unlockFile(password, task) });
+        setStage({
+          name: 'preview',
+          fileName: stage.fileName,
+          preview: await session.unlockFile(password, task),
+        });
       }),
 
     importFile: () =>

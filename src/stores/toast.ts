@@ -25,7 +25,12 @@ export function showToast(message: string, actions: readonly ToastAction[] = [])
 }
 
 export function showErrorToast(message: string): void {
-  showToDetailer({ type: 'error', text1: message, props: { actions: [] }, visibilityTime: ERROR_DURATION_MS });
+  showToDetailer({
+    type: 'error',
+    text1: message,
+    props: { actions: [] },
+    visibilityTime: ERROR_DURATION_MS,
+  });
 }
 
 export function hideToast(): void {

@@ -22,7 +22,11 @@ const COUNT_LABELS: readonly [keyof ArchiveContents, string][] = [
 
 export function ArchiveContentsCard({ contents, byteSize }: ArchiveContentsCardProps): ReactElement {
   return (
-    <SectionCard icon={IconArchive} title="In this file" trailing={<Text weight="semibold">{formatBytes(byteSize)}</Text>}>
+    <SectionCard
+      icon={IconArchive}
+      title="In this file"
+      trailing={<Text weight="semibold">{formatBytes(byteSize)}</Text>}
+    >
       {COUNT_LABELS.map(([name, label]) => (
         <ValueRow key={name} label={label} value={contents[name].toLocaleString('en-US')} />
       ))}

@@ -18,7 +18,11 @@ export function RestoreChooseBody({ restore }: { restore: Restore }): ReactEleme
     <ScrollBody footer={<Button icon={IconFileSearch} label="Choose file" onPress={restore.chooseFile} />}>
       <ArchiveErrorCard title="Nothing was changed" error={restore.error} />
       <SectionCard icon={IconDatabaseImport} title="Bring in your work from a file">
-        <ListRow icon={IconEye} title="Look first" subtitle="You see what the file holds before anything is added." />
+        <ListRow
+          icon={IconEye}
+          title="Look first"
+          subtitle="You see what the file holds before anything is added."
+        />
         <ListRow
           icon={IconStack2}
           title="Newer work stays"

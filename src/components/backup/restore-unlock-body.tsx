@@ -19,7 +19,12 @@ interface RestoreUnlockBodyProps {
   onChangePassword(password: string): void;
 }
 
-export function RestoreUnlockBody({ restore, fileName, password, onChangePassword }: RestoreUnlockBodyProps): ReactElement {
+export function RestoreUnlockBody({
+  restore,
+  fileName,
+  password,
+  onChangePassword,
+}: RestoreUnlockBodyProps): ReactElement {
   const isWrongPassword = hasArchiveErrorCode(restore.error, 'wrongPassword');
 
   function submitPassword(): unknown {
@@ -29,7 +34,11 @@ export function RestoreUnlockBody({ restore, fileName, password, onChangePasswor
   return (
     <ScrollBody footer={<Button label="Unlock" disabled={password === ''} onPress={submitPassword} />}>
       {!isWrongPassword && <ArchiveErrorCard title="Nothing was changed" error={restore.error} />}
-      <SectionCard icon={IconLock} title="Locked backup" action={{ label: 'Change file', onPress: restore.chooseFile }}>
+      <SectionCard
+        icon={IconLock}
+        title="Locked backup"
+        action={{ label: 'Change file', onPress: restore.chooseFile }}
+      >
         <Text color="secondaryText">{fileName}</Text>
         <TextField
           autoFocus

@@ -25,7 +25,9 @@ export function SendChangesCard({ onSend }: { onSend(lastSentAt: number | null):
       <ListRow
         icon={IconSend}
         title="Send changes"
-        subtitle={lastSentAt === null ? 'Nothing sent yet' : `Last sent: ${formatRecentTime(lastSentAt, now)}`}
+        subtitle={
+          lastSentAt === null ? 'Nothing sent yet' : `Last sent: ${formatRecentTime(lastSentAt, now)}`
+        }
         onPress={() => onSend(lastSentAt)}
       />
       <ListRow

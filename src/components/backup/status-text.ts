@@ -22,7 +22,8 @@ export const SYNC_PROBLEM_TEXTS: Record<SyncProblem, { summary: string; advice: 
   },
   waitingForFiles: {
     summary: 'Waiting for files',
-    advice: 'Your cloud app hasn’t delivered everything yet. Open Curbshine on your other device and stay online.',
+    advice:
+      'Your cloud app hasn’t delivered everything yet. Open Curbshine on your other device and stay online.',
   },
   failed: {
     summary: 'Couldn’t finish',

@@ -17,7 +17,11 @@ interface SyncDirectoryCardProps {
 
 const SUGGESTED_PROVIDER = Platform.OS === 'android' ? 'Google Drive' : 'iCloud Drive';
 
-export function SyncDirectoryCard({ directory, onChooseDirectory, onTurnOff }: SyncDirectoryCardProps): ReactElement {
+export function SyncDirectoryCard({
+  directory,
+  onChooseDirectory,
+  onTurnOff,
+}: SyncDirectoryCardProps): ReactElement {
   return (
     <SectionCard icon={IconCloud} title="Your cloud drive">
       <SwitchRow

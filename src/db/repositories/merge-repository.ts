@@ -46,7 +46,9 @@ export async function filterRecordsWithParents(
   for (const foreignKey of getTableConfig(table).foreignKeys) {
     const { columns, foreignTable } = foreignKey.reference();
     const fieldName = String(columns[0]?.name);
-    const parentIds = new Set(remainingRecords.flatMap((record) => (record[fieldName] as string | null) ?? []));
+    const parentIds = new Set(
+      remainingRecords.flatMap((record) => (record[fieldName] as string | null) ?? []),
+    );
     const parents = await getRevisionsById(database, foreignTable as SyncedTable, [...parentIds]);
 
     remainingRecords = remainingRecords.filter(

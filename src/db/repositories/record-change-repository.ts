@@ -112,7 +112,11 @@ export async function findFirstLocalChangeTime(
     .from(recordChanges)
     // Built-in records have the timestamp 0.
     .where(
-      and(isNull(recordChanges.source), gt(recordChanges.sequence, afterSequence), gt(recordChanges.changedAt, 0)),
+      and(
+        isNull(recordChanges.source),
+        gt(recordChanges.sequence, afterSequence),
+        gt(recordChanges.changedAt, 0),
+      ),
     )
     .orderBy(recordChanges.sequence)
     .limit(1);

@@ -58,7 +58,13 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
       query={statusQuery}
       renderFooter={() => (
         <Row align="stretch">
-          <Button fill variant="outline" icon={IconShare} label="Share file" onPress={() => submitForm(shareBackup)} />
+          <Button
+            fill
+            variant="outline"
+            icon={IconShare}
+            label="Share file"
+            onPress={() => submitForm(shareBackup)}
+          />
           <Button fill icon={IconFolder} label="Save to folder" onPress={() => submitForm(saveToDirectory)} />
         </Row>
       )}

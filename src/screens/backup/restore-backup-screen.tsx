@@ -23,14 +23,25 @@ export function RestoreBackupScreen({ navigation, route }: RootScreenProps<'Rest
         return <RestoreChooseBody restore={restore} />;
       case 'unlock':
         return (
-          <RestoreUnlockBody restore={restore} fileName={stage.fileName} password={password} onChangePassword={setPassword} />
+          <RestoreUnlockBody
+            restore={restore}
+            fileName={stage.fileName}
+            password={password}
+            onChangePassword={setPassword}
+          />
         );
       case 'preview':
         return <RestorePreviewBody restore={restore} fileName={stage.fileName} preview={stage.preview} />;
       case 'done':
-        return <RestoreDoneBody preview={stage.preview} result={stage.result} onDone={() => navigation.goBack()} />;
+        return (
+          <RestoreDoneBody preview={stage.preview} result={stage.result} onDone={() => navigation.goBack()} />
+        );
     }
   }
 
-  return <Screen title={route.params?.isReceivingChanges ? 'Receive changes' : 'Restore a backup'}>{renderBody()}</Screen>;
+  return (
+    <Screen title={route.params?.isReceivingChanges ? 'Receive changes' : 'Restore a backup'}>
+      {renderBody()}
+    </Screen>
+  );
 }

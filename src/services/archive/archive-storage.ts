@@ -16,9 +16,13 @@ export async function assertFreeSpace({ files }: PlatformServices, requiredBytes
   const missingBytes = requiredBytes + FREE_SPACE_MARGIN_BYTES - freeBytes;
   if (missingBytes <= 0) return;
 
-  throw new ArchiveError('storageFull', `requiredBytes ${requiredBytes} does not fit freeBytes ${freeBytes}`, {
-    userMessage: `There isn’t enough free storage. Free up ${formatBytes(missingBytes)}, then try again.`,
-  });
+  throw new ArchiveError(
+    'storageFull',
+    `requiredBytes ${requiredBytes} does not fit freeBytes ${freeBytes}`,
+    {
+      userMessage: `There isn’t enough free storage. Free up ${formatBytes(missingBytes)}, then try again.`,
+    },
+  );
 }
 
 /** Handles a failed write to app storage. The native errors have no code for a full disk, their usual cause. */

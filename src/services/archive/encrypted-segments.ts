@@ -40,7 +40,7 @@ export async function writeEncrypted<Result>(
 
   await appendBytes(header);
   const result = await writePlaintext(async (bytes) => {
-    for (let offset = 0; offset < bytes.length; ) {
+    for (let offset = 0; offset < bytes.length;) {
       // A full segment is flushed only once more bytes follow, because the last one is marked as final.
       if (segmentLength === SEGMENT_BYTES) await flushSegment(false);
 
@@ -74,7 +74,9 @@ export async function openEncrypted(
       const additionalData = buildAdditionalData(header, index, isFinal);
       return { index, bytes: await crypto.decryptBytes(sealedBytes, key, additionalData) };
     } catch (cause) {
-      throw new ArchiveError(isFinal ? 'truncated' : 'altered', `segment ${index} failed authentication`, { cause });
+      throw new ArchiveError(isFinal ? 'truncated' : 'altered', `segment ${index} failed authentication`, {
+        cause,
+      });
     }
   }
 
@@ -84,7 +86,7 @@ export async function openEncrypted(
   async function readRange(offset: number, length: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(Math.max(0, Math.min(length, byteSize - offset)));
 
-    for (let filledLength = 0; filledLength < bytes.length; ) {
+    for (let filledLength = 0; filledLength < bytes.length;) {
       const position = offset + filledLength;
       const index = Math.floor(position / SEGMENT_BYTES);
       if (segment.index !== index) segment = await decryptSegment(index);

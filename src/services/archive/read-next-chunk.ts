@@ -31,7 +31,11 @@ export async function readNextChunk(
 ): Promise<{ chunk: RecordChunk | null; cursor: ChangeCursor }> {
   const cursor = { ...selection.cursor };
 
-  for (let page = await readChangePage(database, cursor); page; page = await readChangePage(database, cursor)) {
+  for (
+    let page = await readChangePage(database, cursor);
+    page;
+    page = await readChangePage(database, cursor)
+  ) {
     const chunk: RecordChunk = { tableName: page.tableName, records: [], text: '' };
     let fileBytes = 0;
 

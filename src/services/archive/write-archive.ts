@@ -71,7 +71,10 @@ async function addFileEntries(
   const counts = { fileCount: 0, missingFileCount: 0 };
   if (files.length === 0) return counts;
 
-  const cachedChecksums = await getFileChecksums(database, files.map((file) => file.id));
+  const cachedChecksums = await getFileChecksums(
+    database,
+    files.map((file) => file.id),
+  );
   const newChecksums: FileChecksum[] = [];
 
   for (const file of files) {

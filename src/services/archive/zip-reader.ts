@@ -34,7 +34,10 @@ const DIRECTORY_WINDOW_BYTES = 256 * 1024;
 
 async function readExactRange(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {
   if (offset < 0 || offset + length > source.byteSize) {
-    throw new ArchiveError('altered', `offset ${offset} and length ${length} exceed byteSize ${source.byteSize}`);
+    throw new ArchiveError(
+      'altered',
+      `offset ${offset} and length ${length} exceed byteSize ${source.byteSize}`,
+    );
   }
 
   const bytes = await source.readRange(offset, length);
@@ -146,7 +149,8 @@ export async function readZipEntry(source: ByteSource, entry: ZipEntry): Promise
     decodeName(bytes.subarray(LOCAL_HEADER.byteSize, contentStart)) === entry.name &&
     view.getUint32(contentEnd, true) === DATA_DESCRIPTOR.signature &&
     view.getUint32(contentEnd + DATA_DESCRIPTOR.crc32, true) === entry.crc32;
-  if (!matchesDirectory) throw new ArchiveError('altered', `entry ${entry.name} differs from its central header`);
+  if (!matchesDirectory)
+    throw new ArchiveError('altered', `entry ${entry.name} differs from its central header`);
 
   return bytes.subarray(contentStart, contentEnd);
 }

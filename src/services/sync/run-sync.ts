@@ -46,10 +46,13 @@ async function syncDirectory(context: ServiceContext, options: SyncOptions): Pro
   if (!pickedDirectory) return;
 
   const listing = await listDirectory(context, pickedDirectory.reference);
-  if (!listing) return updateSyncStatus(database, pickedDirectory.reference, { problem: 'directoryUnavailable' });
+  if (!listing)
+    return updateSyncStatus(database, pickedDirectory.reference, { problem: 'directoryUnavailable' });
 
   const task = createArchiveTask(platform.clock, options);
-  const status: Partial<SyncStatus> = { directory: { ...pickedDirectory, reference: listing.directory.reference } };
+  const status: Partial<SyncStatus> = {
+    directory: { ...pickedDirectory, reference: listing.directory.reference },
+  };
 
   function onMerged(header: ArchiveHeader, { writtenCount }: MergeResult): void {
     if (writtenCount === 0) return;
@@ -62,7 +65,12 @@ async function syncDirectory(context: ServiceContext, options: SyncOptions): Pro
   try {
     const state = await reconcileSyncState(database, listing.directoryFiles, options.isManual ?? false);
     // Pulling first identifies the records that the directory already holds.
-    const pullProblem = await pullArchives(context, { ...listing, generation: state.generation, task, onMerged });
+    const pullProblem = await pullArchives(context, {
+      ...listing,
+      generation: state.generation,
+      task,
+      onMerged,
+    });
     await pushChanges(context, listing.directory, state, task);
 
     status.problem = pullProblem ?? (state.missingSince === null ? null : 'waitingForFiles');

@@ -54,7 +54,10 @@ export async function exportChanges(
 }
 
 /** Call once the user confirms that `archive` was sent. Until then, its changes are exported again. */
-export function recordChangesSent(database: Database, { identity, lastSequence }: ExportedArchive): Promise<void> {
+export function recordChangesSent(
+  database: Database,
+  { identity, lastSequence }: ExportedArchive,
+): Promise<void> {
   const { streamId, sequence } = identity;
 
   return database.runTransaction(async (transaction) => {

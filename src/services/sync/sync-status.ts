@@ -9,7 +9,14 @@ const syncStatusSchema = z.object({
   directory: z.object({ reference: z.string(), name: z.string().nullable() }).nullable(),
   lastSuccessAt: z.number().nullable(),
   problem: z
-    .enum(['directoryUnavailable', 'storageFull', 'newerVersion', 'unreadableFile', 'waitingForFiles', 'failed'])
+    .enum([
+      'directoryUnavailable',
+      'storageFull',
+      'newerVersion',
+      'unreadableFile',
+      'waitingForFiles',
+      'failed',
+    ])
     .nullable(),
   /** How far another device's clock was ahead of this one's at the last merge; 0 within the tolerance. */
   clockAheadMs: z.number(),
