@@ -2,15 +2,11 @@ import { and, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { isNotDeleted } from '@/db/records';
-import { jobEvents, jobLines, jobs } from '@/db/schema/job-tables';
-import type { JobStatus } from '@/domain/job';
+import { jobLines } from '@/db/schema/job-tables';
 import type { Line } from '@/domain/pricing';
 import { groupByKey } from '@/utils/collections';
 
-function hasJobEvent(status: JobStatus): SQL {
-  return sql`exists (select 1 from ${jobEvents} where ${jobEvents.jobId} = ${jobs.id}
-    and ${jobEvents.status} = ${status} and ${isNotDeleted(jobEvents)})`;
-}
+import { hasJobEvent } from './job-status-conditions';
 
 /** A completion outranks a cancellation; see `JOB_STATUSES`. */
 export const IS_JOB_CANCELLED: SQL<boolean> =

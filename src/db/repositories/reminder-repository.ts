@@ -5,11 +5,11 @@ import { deleteRecord, insertRecord, type Page } from '@/db/records';
 import { type Customer, customers, type Vehicle, vehicles } from '@/db/schema/customer-tables';
 import { jobs } from '@/db/schema/job-tables';
 import { reminderTexts } from '@/db/schema/reminder-tables';
-import type { JobStatus } from '@/domain/job';
 import { MAX_JOB_DURATION_MS } from '@/domain/job-time';
 import { getReminderBounds, type ReminderBounds, type ReminderSection } from '@/domain/reminder';
 
 import { isActive } from './job-owner-conditions';
+import { hasJobEvent } from './job-status-conditions';
 import { IS_JOB_VISIBLE } from './job-summary-repository';
 
 export interface Reminder {
@@ -42,13 +42,6 @@ export interface ReminderFilter {
 
 // The fragments name columns directly: in a query over one table, drizzle omits the table qualifiers that
 // correlated subqueries need.
-
-function hasJobEvent(status: JobStatus): SQL {
-  return sql`exists (
-    select 1 from job_events
-    where job_events.job_id = jobs.id and job_events.status = ${status} and job_events.deleted_at is null
-  )`;
-}
 
 function selectLastCompletedJob(column: SQL, customerId: SQL): SQL {
   return sql`(
